@@ -1,0 +1,3 @@
+export const DELETED_USER = 'Deleted user';
+
+export const firstNameOf = (name) => name.trim().split(/\s+/)[0];
