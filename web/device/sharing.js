@@ -1,0 +1,15 @@
+export const copyText = (text) => navigator.clipboard.writeText(text);
+
+export async function shareText(text) {
+  if (!navigator.share) {
+    await copyText(text);
+    return 'copied';
+  }
+  try {
+    await navigator.share({text});
+    return 'shared';
+  } catch (error) {
+    if (error.name === 'AbortError') return null;
+    throw error;
+  }
+}
