@@ -30,7 +30,7 @@ import {createContext} from 'react';
  *   files.takePhoto(), filmVideo()      offer them only if files.hasCamera
  *   files.keep(file)          the file to store, which outlasts a restart
  *   files.release(file)       forgets a picked or kept file
- *   files.upload(path, file, {fields, onProgress, signal})
+ *   files.upload(path, file, {fields, headers, onProgress, signal})
  *                             posts multipart `file` and gives the answer's JSON;
  *                             progress runs from 0 to 1
  *   files.download(path, fileName)      saves or shares what the server answers
@@ -65,8 +65,8 @@ export const DeviceContext = createContext(null);
 
 /**
  * Has the shape of the server's errors. A refused transfer carries the server's
- * own status, code, message and fields. The device's own codes are 'network',
- * 'file_gone' and 'permission_denied'. The message is fit to show.
+ * own status, code, message and fields. The device's own codes are 'network'
+ * (with status 0), 'file_gone' and 'permission_denied'. The message is fit to show.
  */
 export class DeviceError extends Error {
   constructor({code, message, status = null, fields}, options) {

@@ -1,3 +1,5 @@
+import {createTurns} from './turns.js';
+
 const MAX_BYTES = 600 * 1024 * 1024;
 
 /**
@@ -7,10 +9,7 @@ const MAX_BYTES = 600 * 1024 * 1024;
 export function createMediaCache(shelf, maxBytes = MAX_BYTES) {
   // Remembered, so that a file which doesn't fit isn't fetched at every call.
   const sizes = new Map();
-  let latest = Promise.resolve();
   let signIn = new AbortController();
-
-  const inTurn = (work) => (latest = latest.then(work, work));
 
   async function fill(urls, signal) {
     const held = new Set();
@@ -44,15 +43,14 @@ export function createMediaCache(shelf, maxBytes = MAX_BYTES) {
     return missing;
   }
 
-  return {
-    keep(urls) {
-      const {signal} = signIn;
-      return inTurn(() => fill(new Set(urls), signal));
-    },
-    async clear() {
-      signIn.abort();
-      signIn = new AbortController();
-      await inTurn(() => fill(new Set(), signIn.signal));
-    },
-  };
+  const fillInTurn = createTurns()(fill);
+  const keep = (urls) => fillInTurn(new Set(urls), signIn.signal);
+
+  async function clear() {
+    signIn.abort();
+    signIn = new AbortController();
+    await keep([]);
+  }
+
+  return {keep, clear};
 }

@@ -1,17 +1,20 @@
-import {t} from 'i18next';
+import texts from '../assets/texts/device.js';
 import {DeviceError} from './device.js';
 
 export const unreachable = (cause) =>
-  new DeviceError({code: 'network', message: t('device.unreachable')}, {cause});
+  new DeviceError(
+    {code: 'network', status: 0, message: texts.unreachable},
+    {cause},
+  );
 
 export const fileGone = () =>
-  new DeviceError({code: 'file_gone', message: t('device.fileGone')});
+  new DeviceError({code: 'file_gone', message: texts.fileGone});
 
 /** A proxy in front of the server may refuse with no JSON body. */
 export const refusal = (status, body) =>
   new DeviceError({
     code: 'refused',
-    message: t('device.refused'),
+    message: texts.refused,
     ...body,
     status,
   });
@@ -28,8 +31,8 @@ export async function fetchFile(url, options) {
 
 /** Posts one file as multipart. Only XMLHttpRequest reports an upload's progress. */
 export function postFile(
-  {url, headers = {}, content, name},
-  {fields = {}, onProgress, signal} = {},
+  {url, content, name},
+  {fields = {}, headers = {}, onProgress, signal} = {},
 ) {
   if (signal?.aborted) return Promise.resolve(null);
 

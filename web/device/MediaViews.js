@@ -4,7 +4,8 @@ import {
   View,
   unstable_createElement as createElement,
 } from 'react-native-web';
-import {isLocal, readLocalFile} from './localFiles.js';
+import {isLocalUri} from '../../src/services/localUris.js';
+import {readLocalFile} from './localFiles.js';
 import {readOfflineCopy} from './media.js';
 
 /** The address to load: a copy in this browser if there is one. Null while looking. */
@@ -18,7 +19,7 @@ function useSource(uri) {
       copyUrl = copy && URL.createObjectURL(copy);
       setFound({uri, src: copyUrl ?? uri});
     };
-    const read = isLocal(uri) ? readLocalFile : readOfflineCopy;
+    const read = isLocalUri(uri) ? readLocalFile : readOfflineCopy;
     read(uri).then(show, () => show(null));
     return () => {
       isCurrent = false;

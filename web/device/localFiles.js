@@ -1,15 +1,12 @@
 import {createStore, del, get, set} from 'idb-keyval';
-import uuid from 'react-native-uuid';
+import {newLocalUri} from '../../src/services/localUris.js';
+import {fileGone} from '../../src/services/transfers.js';
 
-// A browser's File has no address that outlasts the page, so it is given one.
-const SCHEME = 'local:';
 const picked = new Map();
 const kept = createStore('stepwell-files', 'kept');
 
-export const isLocal = (uri) => uri.startsWith(SCHEME);
-
 export function addLocalFile(content) {
-  const uri = SCHEME + uuid.v4();
+  const uri = newLocalUri();
   picked.set(uri, content);
   return {uri, name: content.name, type: content.type, size: content.size};
 }
@@ -17,9 +14,11 @@ export function addLocalFile(content) {
 export const readLocalFile = async (uri) => picked.get(uri) ?? get(uri, kept);
 
 export async function keep(file) {
+  const content = await readLocalFile(file.uri);
+  if (!content) throw fileGone();
   // A File only points at the disk, where the original may change or go.
-  const bytes = await (await readLocalFile(file.uri)).arrayBuffer();
-  await set(file.uri, new Blob([bytes], {type: file.type}), kept);
+  const copy = new Blob([await content.arrayBuffer()], {type: file.type});
+  await set(file.uri, copy, kept);
   picked.delete(file.uri);
   return file;
 }

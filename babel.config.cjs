@@ -1,0 +1,2 @@
+// The preset adds the worklets plugin that reanimated needs.
+module.exports = {presets: ['babel-preset-expo']};
