@@ -1,0 +1,41 @@
+import autoload from '@fastify/autoload';
+import cookie from '@fastify/cookie';
+import Fastify, {LogController} from 'fastify';
+import {LIMITS} from '../domain/limits.js';
+import access from './plugins/access.js';
+import accessHistory from './plugins/accessHistory.js';
+import errors from './plugins/errors.js';
+import openapi from './plugins/openapi.js';
+import requestLog from './plugins/requestLog.js';
+import schemas from './plugins/schemas.js';
+
+/** Builds the API from the services it is handed, without listening. */
+export async function buildApp(services, fastifyOptions) {
+  const app = Fastify({
+    loggerInstance: services.log,
+    logController: new LogController({disableRequestLogging: true}),
+    bodyLimit: LIMITS.bodyBytes,
+    ...fastifyOptions,
+  });
+  app.decorate('services', services);
+
+  for (const plugin of [
+    requestLog,
+    schemas,
+    errors,
+    cookie,
+    access,
+    accessHistory,
+    openapi,
+  ]) {
+    await app.register(plugin);
+  }
+  await app.register(autoload, {
+    dir: import.meta.dirname,
+    matchFilter: /routes\.js$/i,
+    // Otherwise the entry, index.js, would stand for the whole folder.
+    indexPattern: /^$/,
+    dirNameRoutePrefix: false,
+  });
+  return app;
+}

@@ -1,0 +1,12 @@
+import {publishScheduled} from '../programmes/publishing.js';
+
+/**
+ * What runs every 15 minutes, in this order. Each takes the services, reads
+ * what is due from their clock, and is safe to repeat or to run twice at once.
+ */
+export const scheduledSteps = {
+  publishScheduled,
+};
+
+/** What `enqueue` can name. Each takes the services and its payload. */
+export const queuedTasks = {};

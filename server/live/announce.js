@@ -1,0 +1,29 @@
+// Tells every server process what happened, once the transaction commits. The
+// payload is {userIds, event}. PostgreSQL refuses 8,000 bytes, so events hold ids.
+import {prepared} from '../database/prepared.js';
+
+export const LIVE_CHANNEL = 'stepwell_live';
+
+const notifyThoseConcerned = prepared(`
+  select pg_notify('${LIVE_CHANNEL}', json_build_object(
+    'userIds', array_remove(
+      array(select pro_id from care_team where client_id = c.id) || c.user_id, null),
+    'event', event)::text)
+  from json_array_elements($1) event,
+    lateral (select id, user_id from clients where id = (event->>'clientId')::uuid limit 1) c`);
+
+const notify = prepared(`select pg_notify('${LIVE_CHANNEL}', $1)`);
+
+/** Each event, `{type, clientId, …}`, goes to that client and their care team. */
+export const announce = ({db}, events) =>
+  notifyThoseConcerned(db, JSON.stringify(events));
+
+export const announceTo = ({db}, userIds, event) =>
+  notify(db, JSON.stringify({userIds, event}));
+
+/** Has every open app that shows these clients fetch them again. */
+export const announceChange = (services, ...clientIds) =>
+  announce(
+    services,
+    clientIds.map((clientId) => ({type: 'record.changed', clientId})),
+  );

@@ -1,0 +1,48 @@
+create table logs (
+  id text collate "C" primary key,
+  client_id uuid not null references clients on delete cascade,
+  programme_id uuid not null,
+  programme_version integer not null,
+  workout_id text not null,
+  group_id text not null,
+  workout_name text not null,
+  due_date date not null,
+  -- Whether its own version had this workout due on due_date.
+  scheduled boolean not null,
+  -- Whether any prescribed set was left out.
+  partial boolean not null,
+  completed_at timestamptz not null,
+  received_at timestamptz not null,
+  -- [{exerciseId, order, setIndex, reps, seconds, metres, loadKg}]
+  entries json not null,
+  effort smallint not null check (effort between 1 and 10),
+  pain smallint not null check (pain between 0 and 10),
+  comment text not null
+);
+create index logs_by_due_date on logs (client_id, due_date)
+  include (workout_id, scheduled);
+create index logs_by_completion on logs (client_id, completed_at desc)
+  include (pain);
+
+create table pain_flags (
+  id integer primary key generated always as identity,
+  client_id uuid not null,
+  log_id text collate "C" not null references logs on delete cascade,
+  pain smallint not null,
+  raised_at timestamptz not null,
+  opened_at timestamptz,
+  opened_by uuid references users on delete set null
+);
+create index on pain_flags (log_id);
+create unique index open_pain_flags on pain_flags (client_id, log_id)
+  where opened_at is null;
+
+-- "Too sore today"
+create table sore_reports (
+  id text collate "C" primary key,
+  client_id uuid not null references clients on delete cascade,
+  pain smallint not null check (pain between 0 and 10),
+  comment text not null,
+  reported_at timestamptz not null
+);
+create index on sore_reports (client_id, reported_at desc);

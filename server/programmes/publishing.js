@@ -1,0 +1,123 @@
+import {addDays, dateIn, latestOf} from '../../domain/dates.js';
+import {outlineOf} from '../../domain/programmes/content.js';
+import {publishProblems} from '../../domain/programmes/schema.js';
+import {lockClient} from '../clients/access.js';
+import {prepared} from '../database/prepared.js';
+import {inTransaction} from '../database/transaction.js';
+import {invalid} from '../errors.js';
+import {announceChange} from '../live/announce.js';
+import {findProgramme} from './queries.js';
+
+const archiveOthers = prepared(`
+  with archived as (
+    update programmes set status = 'archived'
+    where client_id = $1 and status = 'published' and id <> $2
+  )
+  select max(published_on) as last_published_on from publications where client_id = $1`);
+
+const insertPublication = prepared(`
+  with published as (
+    update programmes set status = 'published', published_version = $3, scheduled = null
+    where id = $2
+  ), superseded as (
+    update publications set superseded_on = $6 where client_id = $1 and superseded_on is null
+  )
+  insert into publications
+    (client_id, programme_id, version, published_at, published_by, published_on, outline)
+  values ($1, $2, $3, $4, $5, $6, $7)`);
+
+const findScheduled = prepared(`
+  select p.id as programme_id, c.id, c.user_id, c.tz
+  from programmes p join clients c on c.id = p.client_id
+  where p.scheduled is not null and p.scheduled->>'startDate' <= $1
+    and c.status <> 'archived'
+  order by p.scheduled->>'startDate'`);
+
+const setScheduled = ({db}, id, scheduled) =>
+  db.updateTable('programmes').set({scheduled}).where('id', '=', id).execute();
+
+async function publishNow(services, client, programme, {proId}) {
+  const {db, clock} = services;
+  const {id, version} = programme;
+  const now = clock.now();
+  const [{lastPublishedOn}] = await archiveOthers(db, client.id, id);
+  // A client who moves west can't put a publication before the one it replaces.
+  const publishedOn = latestOf(dateIn(now, client.tz), lastPublishedOn);
+  const outline = JSON.stringify(outlineOf(programme, publishedOn));
+  await insertPublication(
+    db,
+    client.id,
+    id,
+    version,
+    now,
+    proId,
+    publishedOn,
+    outline,
+  );
+  return {
+    ...programme,
+    status: 'published',
+    publishedVersion: version,
+    scheduled: null,
+  };
+}
+
+/** Needs the client's lock. With `onStart`, a start date still to come is waited for. */
+export async function publishOrSchedule(
+  services,
+  client,
+  programme,
+  {onStart, ...from},
+) {
+  const {id, version, startDate, status, publishedVersion} = programme;
+  const problems = publishProblems(programme);
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+  if (status === 'published' && publishedVersion === version) return programme;
+  if (!onStart || startDate <= dateIn(services.clock.now(), client.tz)) {
+    return publishNow(services, client, programme, from);
+  }
+  const scheduled = {version, startDate, ...from};
+  await setScheduled(services, id, scheduled);
+  return {...programme, scheduled};
+}
+
+export const cancelSchedule = (outer, client, id) =>
+  inTransaction(outer, async (services) => {
+    await lockClient(services.db, client.id);
+    await setScheduled(services, id, null);
+    await announceChange(services, client.id);
+  });
+
+const publishIfDue = (outer, client, id) =>
+  inTransaction(outer, async (services) => {
+    await lockClient(services.db, client.id);
+    const scheduled = (await findProgramme(services, id))?.scheduled;
+    if (
+      !scheduled ||
+      scheduled.startDate > dateIn(services.clock.now(), client.tz)
+    )
+      return;
+    const programme = await findProgramme(services, id, {
+      version: scheduled.version,
+    });
+    await publishNow(services, client, programme, scheduled);
+    await announceChange(services, client.id);
+  });
+
+/** Publishes each waiting programme whose start date has come for its client. */
+export async function publishScheduled(services) {
+  const latestDateAnywhere = addDays(dateIn(services.clock.now(), 'UTC'), 1);
+  for (const {programmeId, ...client} of await findScheduled(
+    services.db,
+    latestDateAnywhere,
+  )) {
+    try {
+      await publishIfDue(services, client, programmeId);
+    } catch (err) {
+      services.log.error(
+        {err, programmeId},
+        'A programme waits for the next run to be published',
+      );
+    }
+  }
+}

@@ -1,0 +1,87 @@
+// Ordinary records, made through the API, for tests to vary.
+import {randomUUID} from 'node:crypto';
+import {itemInWeek} from '../../domain/doses.js';
+import {weekOn, workoutsOn} from '../../domain/schedule.js';
+import {MONDAY} from './server.js';
+
+export const addExercise = (pro, fields) =>
+  pro.post('/exercises', {
+    name: 'Step-up',
+    instructions: 'Put your whole foot on the step and stand tall.',
+    measure: 'reps',
+    ...fields,
+  });
+
+/** Four weeks from MONDAY of "Knee strength": 3 × 10 step-ups at 8 kg, unless `items` are given. */
+export async function addProgramme(
+  pro,
+  client,
+  {weekdays = [1], items, ...fields} = {},
+) {
+  items ??= [
+    {
+      exerciseId: (await addExercise(pro)).id,
+      sets: 3,
+      targetReps: 10,
+      targetLoadKg: 8,
+    },
+  ];
+  const groupId = 'knee-strength';
+  return pro.post('/programmes', {
+    clientId: client.clientId,
+    title: 'Knee rehab',
+    startDate: MONDAY,
+    weeks: 4,
+    workouts: weekdays.map((weekday) => ({
+      groupId,
+      name: 'Knee strength',
+      weekday,
+      items,
+    })),
+    publish: true,
+    ...fields,
+  });
+}
+
+/** The body that saves a programme again, with `itemFields` changed on every item. */
+export const editOf = (programme, itemFields, fields) => ({
+  ...programme,
+  baseVersion: programme.version,
+  workouts: programme.workouts.map((workout) => ({
+    ...workout,
+    items: workout.items.map((item) => ({...item, ...itemFields})),
+  })),
+  publish: true,
+  ...fields,
+});
+
+/** The body for POST /logs: that date's first workout, done as prescribed at 07:30 UTC. */
+export function logOf(programme, dueDate, fields) {
+  const [workout = programme.workouts[0]] = workoutsOn(programme, dueDate);
+  const items = workout.items.map((item) =>
+    itemInWeek(item, weekOn(programme, dueDate)),
+  );
+  return {
+    id: randomUUID(),
+    clientId: programme.clientId,
+    workoutId: workout.id,
+    programmeVersion: programme.version,
+    dueDate,
+    completedAt: `${dueDate}T07:30:00.000Z`,
+    entries: items.flatMap((item) =>
+      Array.from({length: item.sets}, (_, setIndex) => ({
+        exerciseId: item.exerciseId,
+        order: item.order,
+        setIndex,
+        reps: item.targetReps,
+        seconds: item.targetSeconds,
+        metres: item.targetMetres,
+        loadKg: item.targetLoadKg,
+      })),
+    ),
+    effort: 5,
+    pain: 2,
+    comment: '',
+    ...fields,
+  };
+}
