@@ -28,7 +28,17 @@ const zones = [
 const useTheClock = 'Take the time from the clock that is handed in.';
 
 export default [
-  {ignores: ['android', 'ios', 'dist', '.data', '.expo', 'test-results']},
+  {
+    ignores: [
+      'android',
+      'ios',
+      'build',
+      'dist',
+      '.data',
+      '.expo',
+      'test-results',
+    ],
+  },
   js.configs.recommended,
   {
     languageOptions: {parserOptions: {ecmaFeatures: {jsx: true}}},
@@ -50,7 +60,14 @@ export default [
     },
   },
   {
-    files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.config.{js,cjs}'],
+    files: [
+      'server/**',
+      'dev/**',
+      'test/**',
+      'bench/**',
+      'scripts/**',
+      '*.config.{js,cjs}',
+    ],
     languageOptions: {globals: globals.node},
   },
   {

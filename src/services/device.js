@@ -54,8 +54,8 @@ import {createContext} from 'react';
  *   Root                      wraps the app, inside its theme and texts
  *   KeyboardAvoider           {style}; a View that shrinks above the keyboard
  *   FormScroll                a ScrollView that keeps the focused field in sight
- *   DateInput                 {value, onChange, label, placeholder, min, max, disabled, style};
- *                             'YYYY-MM-DD' or null; style is a TextInput's
+ *   DateInput                 {value, onChange, label, placeholder, min, max, clearable,
+ *                             disabled, style}; 'YYYY-MM-DD' or null; style is a TextInput's
  *   TimeInput                 the same with 'HH:MM', and no min or max
  *   Image                     {uri, label, fit: 'cover' | 'contain', style, onError};
  *                             uri is '/media/…' or a file's; no label means decoration

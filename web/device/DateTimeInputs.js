@@ -7,7 +7,15 @@ import {
 
 const LAST_DATE = '9999-12-31';
 
-function PickerInput({value, onChange, isWhole, label, style, ...props}) {
+function PickerInput({
+  value,
+  onChange,
+  isWhole,
+  clearable,
+  label,
+  style,
+  ...props
+}) {
   // What is half typed stays here, so that the form only sees whole values.
   const [typed, setTyped] = useState(null);
   const colorScheme = useColorScheme();
@@ -17,11 +25,16 @@ function PickerInput({value, onChange, isWhole, label, style, ...props}) {
     value: typed ?? value ?? '',
     style: [styles.input, {colorScheme}, style],
     onChange({target}) {
-      const isReady = !target.validity.badInput && isWhole(target.value);
+      const isReady = target.value
+        ? isWhole(target.value)
+        : clearable && !target.validity.badInput;
       setTyped(isReady ? null : target.value);
       if (isReady) onChange(target.value || null);
     },
     onBlur(event) {
+      // Emptying the last part of the field raises no change.
+      const {value: text, validity} = event.target;
+      if (clearable && value && !text && !validity.badInput) onChange(null);
       setTyped(null);
       props.onBlur?.(event);
     },
