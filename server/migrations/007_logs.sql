@@ -17,12 +17,28 @@ create table logs (
   entries json not null,
   effort smallint not null check (effort between 1 and 10),
   pain smallint not null check (pain between 0 and 10),
-  comment text not null
+  comment text not null,
+  -- Why exercises were left out: [{order, reason}]
+  skips json not null default '[]',
+  -- Entered by a professional, who is logged_by until their account is erased.
+  in_clinic boolean not null default false,
+  logged_by uuid references users on delete set null,
+  corrected_at timestamptz
 );
+create index on logs (logged_by) where logged_by is not null;
 create index logs_by_due_date on logs (client_id, due_date)
   include (workout_id, scheduled);
 create index logs_by_completion on logs (client_id, completed_at desc)
   include (pain);
+
+create table log_corrections (
+  log_id text collate "C" not null references logs on delete cascade,
+  id text collate "C" not null,
+  received_at timestamptz not null,
+  -- The values that gave way: the log's, or the correction's own if a newer one came first.
+  superseded json not null,
+  primary key (log_id, id)
+);
 
 create table pain_flags (
   id integer primary key generated always as identity,
