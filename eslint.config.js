@@ -83,6 +83,7 @@ export default [
         [
           'AbortController',
           'FormData',
+          'TextEncoder',
           'URL',
           'URLSearchParams',
           'WebSocket',

@@ -1,0 +1,33 @@
+import {Avatar as BaseAvatar} from '@rneui/themed';
+import {View} from 'react-native';
+import {makeStyles} from '../../assets/styles/index.js';
+
+function initialsOf(name) {
+  const [first, ...rest] = name.trim().split(/\s+/);
+  return [first, rest.at(-1)]
+    .map((word) => [...(word ?? '')][0])
+    .join('')
+    .toUpperCase();
+}
+
+/** Initials in a circle. `onTint` keeps it visible on a selected row. */
+export default function Avatar({name, size = 44, onTint}) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden>
+      <BaseAvatar
+        rounded
+        size={size}
+        title={initialsOf(name)}
+        titleStyle={[styles.initials, {fontSize: size * 0.36}]}
+        containerStyle={onTint ? styles.onTint : styles.circle}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, type}) => ({
+  circle: {backgroundColor: colors.tint},
+  onTint: {backgroundColor: colors.surface},
+  initials: {...type.strong, lineHeight: undefined, color: colors.link},
+}));

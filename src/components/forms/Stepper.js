@@ -1,0 +1,81 @@
+import {mdiMinus, mdiPlus} from '@mdi/js';
+import clamp from 'lodash/clamp.js';
+import {useTranslation} from 'react-i18next';
+import {TextInput} from 'react-native';
+import {roundTo} from '../../../domain/numbers.js';
+import {makeStyles, useColors} from '../../assets/styles/index.js';
+import IconButton from '../common/IconButton.js';
+import {bindable} from './bindable.js';
+import Field, {useField} from './Field.js';
+import {useNumberText} from './useNumberText.js';
+
+/** A number to type or to step. `aria-label` can say more than the label shown. */
+function Stepper({
+  value,
+  onChange,
+  min = 0,
+  max = Infinity,
+  step = 1,
+  decimal = !Number.isInteger(step),
+  error,
+  onBlur,
+  ...props
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const number = useNumberText({value, onChange, min, max, decimal, onBlur});
+  const {field, frame, input} = useField({
+    ...props,
+    error: number.problem ?? error,
+    onBlur: number.onBlur,
+  });
+
+  const stepButton = (name, icon, by, atLimit) => (
+    <IconButton
+      icon={icon}
+      size={20}
+      tone="accent"
+      label={t(`common.fields.${name}`, {label: input['aria-label']})}
+      disabled={props.disabled || (value != null && atLimit)}
+      onPress={() => number.set(clamp(roundTo((value || 0) + by, 2), min, max))}
+      style={styles.step}
+    />
+  );
+
+  return (
+    <Field {...field} small frame={frame}>
+      {stepButton('decrease', mdiMinus, -step, value <= min)}
+      <TextInput
+        selectTextOnFocus
+        value={number.text}
+        onChangeText={number.type}
+        inputMode={number.inputMode}
+        readOnly={props.disabled}
+        placeholderTextColor={colors.muted}
+        {...input}
+        style={styles.input}
+      />
+      {stepButton('increase', mdiPlus, step, value >= max)}
+    </Field>
+  );
+}
+
+export default bindable(Stepper);
+
+const useStyles = makeStyles(({colors, radius, space, type}) => ({
+  step: {borderRadius: radius.control},
+  input: {
+    ...type.strong,
+    flex: 1,
+    // Reaches over the buttons' empty edges, so that three fit across a phone.
+    zIndex: 1,
+    marginHorizontal: -space.md,
+    width: 0,
+    minWidth: 36,
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+    textAlign: 'center',
+    color: colors.ink,
+  },
+}));

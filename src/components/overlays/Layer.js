@@ -1,0 +1,46 @@
+import {Modal, Pressable, StyleSheet} from 'react-native';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {createContext, useContext} from 'react';
+import {makeStyles} from '../../assets/styles/index.js';
+import {useDevice} from '../../hooks/useDevice.js';
+import {GroundContext, PLAIN_GROUND} from '../common/ground.js';
+
+/** The whole window's safe area, whatever the screen beneath has taken of it. */
+export const WindowInsetsContext = createContext(null);
+
+/** Covers the app and holds the focus. Escape, Back or a tap outside closes it. */
+export default function Layer({label, onClose, dim, style, children}) {
+  const styles = useStyles();
+  const {KeyboardAvoider} = useDevice();
+  const insets = useContext(WindowInsetsContext);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <SafeAreaInsetsContext value={insets}>
+        <GroundContext value={PLAIN_GROUND}>
+          <KeyboardAvoider style={[styles.content, style]}>
+            {children}
+          </KeyboardAvoider>
+        </GroundContext>
+      </SafeAreaInsetsContext>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop, dim && styles.dim]}
+      />
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  content: {flex: 1, zIndex: 1, pointerEvents: 'box-none'},
+  backdrop: {cursor: 'auto'},
+  dim: {backgroundColor: colors.scrim},
+}));

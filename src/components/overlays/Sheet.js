@@ -1,0 +1,88 @@
+import {mdiClose} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {space} from '../../assets/styles/index.js';
+import {useConfirmDiscard} from '../../hooks/useLeaveGuard.js';
+import ButtonRow from '../common/ButtonRow.js';
+import IconButton from '../common/IconButton.js';
+import Text from '../common/Text.js';
+import Layer from './Layer.js';
+import {OverlayHost} from './OverlayProvider.js';
+import Panel from './Panel.js';
+
+/**
+ * A bottom sheet on phones and a dialog when wide. Its children are mounted
+ * only while it is visible. While `unsaved`, closing asks first. With
+ * `scroll={false}` it is tall and unpadded, for a list of its own.
+ */
+export default function Sheet({
+  visible = true,
+  title,
+  subtitle,
+  onClose,
+  unsaved,
+  footer,
+  scroll = true,
+  width,
+  children,
+}) {
+  const {t} = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
+  if (!visible) return null;
+
+  function close() {
+    if (unsaved) confirmDiscard().then((agreed) => agreed && onClose());
+    else onClose();
+  }
+
+  return (
+    <Layer dim label={title} onClose={close}>
+      <Panel width={width} tall={!scroll}>
+        <View style={styles.head}>
+          <View style={styles.fill}>
+            <Text variant="heading" heading={2}>
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text variant="small" tone="muted">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          <IconButton
+            icon={mdiClose}
+            tone="muted"
+            label={t('common.close')}
+            onPress={close}
+          />
+        </View>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <ButtonRow style={styles.footer}>{footer}</ButtonRow>}
+      </Panel>
+      <OverlayHost atTop />
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  fill: {flex: 1},
+  body: {gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg},
+  footer: {padding: space.lg, paddingTop: space.sm},
+});

@@ -1,0 +1,17 @@
+export {useBusyPress} from './useBusyPress.js';
+export {useDevice} from './useDevice.js';
+export {useDraft} from './useDraft.js';
+export {useForm} from './useForm.js';
+export {useFormat} from './useFormat.js';
+export {useLeaveGuard} from './useLeaveGuard.js';
+export {useNow} from './useNow.js';
+export {useOnline} from './useOnline.js';
+export {useOutbox} from './useOutbox.js';
+export {useConfirm, useToast} from './useOverlays.js';
+export {useBottomInset, useOpenParams} from './usePlacement.js';
+export {useReducedMotion} from './useReducedMotion.js';
+export {useServices} from './useServices.js';
+export {useSignInNotice, useSignOut, useUser} from './useSession.js';
+export {useToday} from './useToday.js';
+export {useWelcomeExtra} from './useWelcomeExtra.js';
+export {useWide} from './useWide.js';

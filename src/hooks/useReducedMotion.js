@@ -1,0 +1,21 @@
+import {createContext, useContext, useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+const ReducedMotionContext = createContext(false);
+
+export function ReducedMotionProvider({children}) {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const listener = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setReduced,
+    );
+    return () => listener.remove();
+  }, []);
+  return (
+    <ReducedMotionContext value={reduced}>{children}</ReducedMotionContext>
+  );
+}
+
+export const useReducedMotion = () => useContext(ReducedMotionContext);

@@ -1,0 +1,97 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useColors} from '../assets/styles/index.js';
+import {useDevice} from '../hooks/index.js';
+import {openTab} from './Frame.js';
+import RootStack from './RootStack.js';
+import routes from './routes/index.js';
+import {createSiteMap} from './siteMap.js';
+
+const PRELOAD_AFTER_MS = 1_500;
+
+function useNavigationTheme() {
+  const {primary, canvas, surface, ink, line} = useColors();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: {
+        primary,
+        background: canvas,
+        card: surface,
+        text: ink,
+        border: line,
+        notification: primary,
+      },
+    }),
+    [primary, canvas, surface, ink, line],
+  );
+}
+
+/** Fetches the code of screens that must open offline, once the first has shown. */
+function usePreload({tabs, details}) {
+  useEffect(() => {
+    const wanted = [...tabs, ...details].filter((route) => route.preload);
+    // A screen that fails to load says so when it is opened.
+    const preload = () =>
+      Promise.allSettled(wanted.map(({screen}) => screen()));
+    const timer = setTimeout(preload, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [tabs, details]);
+}
+
+/** The screens of one user, or of a guest. `bookmark` outlasts it. */
+export default function Navigator({user, bookmark}) {
+  const {t} = useTranslation();
+  const {serverUrl} = useDevice();
+  const theme = useNavigationTheme();
+  const navigation = useNavigationContainerRef();
+  const [siteMap] = useState(() =>
+    createSiteMap(routes, user?.role ?? 'guest'),
+  );
+  const [initialState] = useState(() => bookmark.openingState(siteMap, user));
+  usePreload(siteMap);
+
+  const linking = {
+    prefixes: ['stepwell://', serverUrl],
+    config: siteMap.config,
+    getStateFromPath(path) {
+      const state = siteMap.stateAt(path);
+      if (!state && !user) bookmark.keep(path);
+      return state;
+    },
+  };
+
+  // A tab is out of the stack's sight, so navigate('Clients') arrives here.
+  function onUnhandledAction({type, payload}) {
+    if (siteMap.tabs.some(({name}) => name === payload?.name)) {
+      openTab(navigation, payload.name, payload.params);
+    } else if (type !== 'GO_BACK') {
+      console.error(`No screen handles ${type} ${payload?.name ?? ''}`);
+    }
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{
+        formatter: (options) =>
+          options?.title
+            ? t('common.pageTitle', {title: options.title})
+            : t('common.appName'),
+      }}
+      onReady={() => bookmark.follow(siteMap, user, navigation.getRootState())}
+      onStateChange={(state) => bookmark.follow(siteMap, user, state)}
+      onUnhandledAction={onUnhandledAction}
+    >
+      <RootStack siteMap={siteMap} />
+    </NavigationContainer>
+  );
+}

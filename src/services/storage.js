@@ -1,0 +1,80 @@
+import uniqueId from 'lodash/uniqueId.js';
+
+// Android can't read back a value of about 2 MB. A piece stays well below
+// that at three bytes a character, also once it is encrypted.
+const PIECE_LENGTH = 200_000;
+const PIECE = new RegExp(`[^]{1,${PIECE_LENGTH}}[\\uDC00-\\uDFFF]?`, 'g');
+
+/**
+ * JSON values of any size on top of the device's strings. Calls take effect in
+ * the order they were made, and a write cut short leaves the earlier value.
+ */
+export function createStorage(strings) {
+  let lastCall = Promise.resolve();
+  const inTurn =
+    (call) =>
+    (...args) => {
+      const run = () => call(...args);
+      lastCall = lastCall.then(run, run);
+      return lastCall;
+    };
+
+  const keysFrom = async (prefix) =>
+    (await strings.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const piecesPrefix = (key) => `piece/${key}#`;
+  const removeKeys = (keys) =>
+    Promise.all(keys.map((key) => strings.removeItem(key)));
+
+  async function read(key) {
+    const {value, pieces} = JSON.parse((await strings.getItem(key)) ?? '{}');
+    if (!pieces) return value;
+    const texts = await Promise.all(pieces.map((at) => strings.getItem(at)));
+    return texts.every(Boolean) ? JSON.parse(texts.join('')).value : undefined;
+  }
+
+  async function writePieces(key, text) {
+    const prefix = piecesPrefix(key) + Math.random().toString(36).slice(2);
+    const pieces = [];
+    for (const piece of text.match(PIECE)) {
+      pieces.push(uniqueId(prefix));
+      await strings.setItem(pieces.at(-1), piece);
+    }
+    return pieces;
+  }
+
+  async function write(key, value) {
+    const text = JSON.stringify({value});
+    const pieces =
+      text.length > PIECE_LENGTH ? await writePieces(key, text) : [];
+    await strings.setItem(key, pieces.length ? JSON.stringify({pieces}) : text);
+    const stored = await keysFrom(piecesPrefix(key));
+    await removeKeys(stored.filter((piece) => !pieces.includes(piece)));
+  }
+
+  async function remove(key) {
+    await strings.removeItem(key);
+    await removeKeys(await keysFrom(piecesPrefix(key)));
+  }
+
+  /** Every value under a prefix, by the rest of its key. */
+  async function readAll(prefix) {
+    const keys = await keysFrom(prefix);
+    const pairs = await Promise.all(
+      keys.map(async (key) => [key.slice(prefix.length), await read(key)]),
+    );
+    return Object.fromEntries(pairs.filter(([, value]) => value !== undefined));
+  }
+
+  async function removeAll(prefix) {
+    await removeKeys(await keysFrom(prefix));
+    await removeKeys(await keysFrom(`piece/${prefix}`));
+  }
+
+  return {
+    read: inTurn(read),
+    write: inTurn(write),
+    remove: inTurn(remove),
+    readAll: inTurn(readAll),
+    removeAll: inTurn(removeAll),
+  };
+}
