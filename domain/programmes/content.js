@@ -10,7 +10,7 @@ export const exerciseIdsOf = (workouts) => [
 ];
 
 // The library's measure is only a default: an item dosed in seconds stays timed.
-const measureOf = (item, exercise) =>
+export const measureOf = (item, exercise) =>
   [exercise.measure, ...Object.keys(MEASURE_FIELDS)].find(
     (measure) => item[MEASURE_FIELDS[measure].target] != null,
   ) ?? exercise.measure;

@@ -1,0 +1,47 @@
+// What a workout's latest logs say about its dose. A log here is
+// {entries, effort, pain, targets}, with its own version's items for that week.
+import {MEASURE_FIELDS} from '../doses.js';
+import {isHighPain} from '../pain.js';
+
+export const LOGS_CONSIDERED = 3;
+const HIGHEST_LOW_PAIN = 3;
+const HIGHEST_LOW_EFFORT = 6;
+// A target in kilograms, logged in pounds, comes back a few grams off.
+const ROUNDING = 0.01;
+
+const AMOUNTS = [
+  ...Object.values(MEASURE_FIELDS),
+  {target: 'targetLoadKg', entry: 'loadKg'},
+];
+
+const meets = (set, item) =>
+  AMOUNTS.every(
+    ({target, entry}) => (set[entry] ?? 0) + ROUNDING >= (item[target] ?? 0),
+  );
+
+const metTargets = ({entries, targets}) =>
+  targets.every(
+    (item) =>
+      setsOf(item, entries).filter((set) => meets(set, item)).length >=
+      item.sets,
+  );
+
+export const setsOf = (item, entries) =>
+  entries.filter(
+    ({exerciseId, order}) =>
+      exerciseId === item.exerciseId && (order ?? item.order) === item.order,
+  );
+
+const wentWell = (log) =>
+  log.pain <= HIGHEST_LOW_PAIN &&
+  log.effort <= HIGHEST_LOW_EFFORT &&
+  metTargets(log);
+
+/** Takes logs newest first. `highPain` is the latest high score among them, or null. */
+export function readinessOf(logs) {
+  const latest = logs.slice(0, LOGS_CONSIDERED);
+  return {
+    ready: latest.length === LOGS_CONSIDERED && latest.every(wentWell),
+    highPain: latest.find(({pain}) => isHighPain(pain))?.pain ?? null,
+  };
+}
