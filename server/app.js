@@ -6,7 +6,10 @@ import access from './plugins/access.js';
 import accessHistory from './plugins/accessHistory.js';
 import errors from './plugins/errors.js';
 import openapi from './plugins/openapi.js';
+import privateAnswers from './plugins/privateAnswers.js';
+import requestLimit from './plugins/requestLimit.js';
 import requestLog from './plugins/requestLog.js';
+import sameOrigin from './plugins/sameOrigin.js';
 import schemas from './plugins/schemas.js';
 
 /** Builds the API from the services it is handed, without listening. */
@@ -23,6 +26,9 @@ export async function buildApp(services, fastifyOptions) {
     requestLog,
     schemas,
     errors,
+    privateAnswers,
+    requestLimit,
+    sameOrigin,
     cookie,
     access,
     accessHistory,

@@ -4,6 +4,13 @@ import pickBy from 'lodash/pickBy.js';
 import {z} from '../domain/fields.js';
 import {StartError} from './errors.js';
 
+const commaList = (item) =>
+  z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(item))
+    .default([]);
+
 // Each description completes the sentence "Set NAME to …".
 const variables = {
   DATABASE_URL: z
@@ -35,6 +42,58 @@ const variables = {
     .includes('@')
     .describe('the sender of emails, such as "Stepwell <hello@example.com>"'),
   MEDIA_DIR: z.string().describe('the folder that keeps photos and videos'),
+  HOST: z
+    .string()
+    .default('0.0.0.0')
+    .describe('the address to listen on, such as 127.0.0.1'),
+  TLS_CERT: z.string().optional(),
+  TLS_KEY: z.string().optional(),
+  TRUST_PROXY: commaList(
+    z
+      .union([
+        z.ipv4(),
+        z.ipv6(),
+        z.cidrv4(),
+        z.cidrv6(),
+        z.enum(['loopback', 'uniquelocal']),
+      ])
+      .refine((range) => !range.endsWith('/0')),
+  ).describe('your proxy’s addresses, such as 127.0.0.1 or 10.0.0.0/24'),
+  PUSH_GATEWAY: z.string().optional(),
+  PRO_EMAIL_DOMAINS: commaList(
+    z
+      .string()
+      .toLowerCase()
+      .overwrite((domain) => domain.replace(/^@/, ''))
+      .regex(z.regexes.domain),
+  ).describe('a list of domains, such as clinic.example,gym.example'),
+  REQUESTS_PER_MINUTE: z.coerce
+    .number()
+    .int()
+    .min(100)
+    .max(1_000_000_000)
+    .default(30_000)
+    .describe(
+      'how many requests one IP address may make, from 100 to 1000000000',
+    ),
+  APP_ID: z
+    .string()
+    .regex(/^[\w-]+(\.[\w-]+)+$/)
+    .default('app.stepwell')
+    .describe('the phone app’s identifier, such as app.stepwell'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional()
+    .describe('the 10 capitals and digits of your Apple team’s ID'),
+  ANDROID_CERT_SHA256: commaList(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/),
+  ).describe(
+    'the SHA-256 fingerprints of the Android app’s certificates, written as AB:CD:…',
+  ),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')

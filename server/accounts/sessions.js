@@ -1,18 +1,32 @@
 import {hash, randomBytes} from 'node:crypto';
+import {IDLE_LIMITS} from '../../domain/accounts/rules.js';
 import {DAY, HOUR, timeBetween} from '../../domain/dates.js';
 import {prepared} from '../database/prepared.js';
 import {Refusal} from '../errors.js';
+import {announceTo} from '../live/announce.js';
+import {deletionNotice} from '../privacy/notices.js';
 
 export const SESSION_COOKIE = 'stepwell_session';
-
-const IDLE_LIMITS = {client: 90 * DAY, pro: 14 * DAY};
 
 export const hashOf = (secret) => hash('sha256', secret, 'buffer');
 
 export const newToken = () => randomBytes(32).toString('base64url');
 
-export const tokenOf = ({headers, cookies}) =>
-  headers.authorization?.replace(/^Bearer +/i, '') ?? cookies[SESSION_COOKIE];
+// The prefix stops a neighbouring subdomain from planting the cookie. It needs TLS.
+const cookieName = ({protocol}) =>
+  protocol === 'https' ? `__Host-${SESSION_COOKIE}` : SESSION_COOKIE;
+
+const cookieOptions = ({protocol}) => ({
+  path: '/',
+  httpOnly: true,
+  sameSite: 'strict',
+  secure: protocol === 'https',
+});
+
+const cookieOf = (request) => request.cookies[cookieName(request)];
+
+export const tokenOf = (request) =>
+  request.headers.authorization?.replace(/^Bearer +/i, '') ?? cookieOf(request);
 
 /** Returns the new session's token, of which only a hash is kept. */
 export async function startSession({db, clock}, userId, deviceName = '') {
@@ -31,8 +45,25 @@ export async function startSession({db, clock}, userId, deviceName = '') {
   return token;
 }
 
+/** Ends the sessions that match a Kysely `where`, and has their sockets closed. */
+export async function endSessions(services, ...where) {
+  const ended = await services.db
+    .deleteFrom('sessions')
+    .where(...where)
+    .returning(['id', 'userId', 'tokenHash'])
+    .execute();
+  for (const {id, userId} of ended) {
+    await announceTo(services, [userId], {
+      type: 'session.ended',
+      sessionIds: [id],
+    });
+  }
+  return ended;
+}
+
 const findUserByToken = prepared(`
   select u.id, u.email, u.name, u.role, u.tz, u.units, u.team_id,
+    u.clinic_name, u.clinic_phone, u.created_at, u.deletion_requested_at,
     s.id as session_id, s.last_used_at, c.id as client_id, t.id as thread_id
   from sessions s
   join users u on u.id = s.user_id
@@ -40,21 +71,17 @@ const findUserByToken = prepared(`
   left join threads t on t.client_id = c.id
   where s.token_hash = $1 and u.deletion_requested_at is null`);
 
-/**
- * The user whom a token signs in. Browser tabs share one cookie, so each says
- * whom it expects, and is refused once someone else has signed in.
- */
-export async function authenticate({db, clock}, token, expectedUserId) {
+const findLeaverByToken = prepared(`
+  select tz, deletion_requested_at from users
+  where deletion_requested_at is not null and $1 = any(ended_token_hashes)`);
+
+/** The user whom a token signs in, or null. */
+export async function findSignedIn({db, clock}, token) {
   const [user] = token ? await findUserByToken(db, hashOf(token)) : [];
+  if (!user) return null;
   const now = clock.now();
-  const idle = user && timeBetween(user.lastUsedAt, now);
-  if (
-    !user ||
-    idle > IDLE_LIMITS[user.role] ||
-    (expectedUserId ?? user.id) !== user.id
-  ) {
-    throw new Refusal(401, 'signed_out', 'Please sign in again.');
-  }
+  const idle = timeBetween(user.lastUsedAt, now);
+  if (idle > IDLE_LIMITS[user.role]) return null;
   if (idle > HOUR) {
     await db
       .updateTable('sessions')
@@ -65,6 +92,21 @@ export async function authenticate({db, clock}, token, expectedUserId) {
   return user;
 }
 
+/**
+ * The same, or a refusal. Browser tabs share one cookie, so each says whom it
+ * expects, and is refused once someone else has signed in.
+ */
+export async function authenticate(services, token, expectedUserId) {
+  const user = await findSignedIn(services, token);
+  if (user && (expectedUserId ?? user.id) === user.id) return user;
+  const [leaver] = token
+    ? await findLeaverByToken(services.db, hashOf(token))
+    : [];
+  throw leaver
+    ? deletionNotice(leaver)
+    : new Refusal(401, 'signed_out', 'Please sign in again.');
+}
+
 /** The answer to any sign-in: a token or, where the browser app asks, a cookie. */
 export async function answerSignIn(
   services,
@@ -72,16 +114,32 @@ export async function answerSignIn(
   userId,
   {session, deviceName},
 ) {
+  const account = await services.db
+    .selectFrom('users')
+    .select(['tz', 'deletionRequestedAt'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (account.deletionRequestedAt) throw deletionNotice(account);
+
   const token = await startSession(services, userId, deviceName);
   const user = await authenticate(services, token);
   if (session !== 'cookie') return {token, user};
-  reply.setCookie(SESSION_COOKIE, token, {
-    path: '/',
-    httpOnly: true,
-    sameSite: 'strict',
-    secure: services.settings.publicUrl.startsWith('https:'),
+
+  const {request} = reply;
+  const replaced = cookieOf(request);
+  if (replaced) await endSessions(services, 'tokenHash', '=', hashOf(replaced));
+  reply.setCookie(cookieName(request), token, {
+    ...cookieOptions(request),
     // The longest that browsers allow; the server ends an idle session itself.
     maxAge: (400 * DAY) / 1000,
   });
   return {user};
+}
+
+/** The answer to a call that has ended the caller's own session. */
+export function answerSignOut(reply) {
+  const {request} = reply;
+  if (cookieOf(request))
+    reply.clearCookie(cookieName(request), cookieOptions(request));
+  return reply.code(204).send();
 }

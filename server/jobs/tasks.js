@@ -1,3 +1,4 @@
+import {sendEmail} from '../mail/send.js';
 import {publishScheduled} from '../programmes/publishing.js';
 
 /**
@@ -9,4 +10,6 @@ export const scheduledSteps = {
 };
 
 /** What `enqueue` can name. Each takes the services and its payload. */
-export const queuedTasks = {};
+export const queuedTasks = {
+  sendEmail,
+};

@@ -35,6 +35,7 @@ export async function createSurroundings() {
     MAIL_FROM: 'Stepwell <hello@example.com>',
     MEDIA_DIR: await mkdtemp(path.join(tmpdir(), 'stepwell-media-')),
     LOG_LEVEL: 'error',
+    REQUESTS_PER_MINUTE: '1000000000',
   };
   async function remove() {
     await inbox.close();
