@@ -1,4 +1,9 @@
 import {sendEmail} from '../mail/send.js';
+import {
+  retryPushes,
+  sendNewPushes,
+  sendWaitingPushes,
+} from '../notifications/pushes.js';
 import {publishScheduled} from '../programmes/publishing.js';
 
 /**
@@ -7,9 +12,12 @@ import {publishScheduled} from '../programmes/publishing.js';
  */
 export const scheduledSteps = {
   publishScheduled,
+  sendWaitingPushes,
 };
 
 /** What `enqueue` can name. Each takes the services and its payload. */
 export const queuedTasks = {
   sendEmail,
+  sendNewPushes,
+  retryPushes,
 };

@@ -6,6 +6,8 @@ import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
 import {invalid} from '../errors.js';
 import {announceChange} from '../live/announce.js';
+import {postMessages} from '../messages/posting.js';
+import {notify} from '../notifications/notify.js';
 import {findProgramme} from './queries.js';
 
 const archiveOthers = prepared(`
@@ -36,7 +38,7 @@ const findScheduled = prepared(`
 const setScheduled = ({db}, id, scheduled) =>
   db.updateTable('programmes').set({scheduled}).where('id', '=', id).execute();
 
-async function publishNow(services, client, programme, {proId}) {
+async function publishNow(services, client, programme, {proId, message}) {
   const {db, clock} = services;
   const {id, version} = programme;
   const now = clock.now();
@@ -54,6 +56,10 @@ async function publishNow(services, client, programme, {proId}) {
     publishedOn,
     outline,
   );
+  const clientId = client.id;
+  await notify(services, [{kind: 'programme', clientId}]);
+  if (message)
+    await postMessages(services, [{clientId, senderId: proId, text: message}]);
   return {
     ...programme,
     status: 'published',
