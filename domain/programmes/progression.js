@@ -53,7 +53,7 @@ function progressionIn(amounts, field, units) {
  * The progressions that these weeks' doses follow: none for a steady dose, and
  * null for one that varies in some other way.
  */
-export function progressionsIn(doses, units) {
+function progressionsIn(doses, units) {
   const progressions = TARGET_FIELDS.flatMap((field) => {
     const amounts = doses.map((dose) => shownAmount(field, dose[field], units));
     const isSteady = amounts.every((amount) => amount === amounts[0]);
@@ -67,3 +67,12 @@ export const progressionsOf = (item, {week, weeks, units}) =>
     weeksFrom(week, weeks).map((other) => itemInWeek(item, other)),
     units,
   );
+
+/** The same for the spans of a changed dose, which may skip unchanged weeks. */
+export function progressionsAcross(spans, units) {
+  const doses = spans.flatMap(({from, to, after}) =>
+    weeksFrom(from, to).map(() => after),
+  );
+  const skipsWeeks = doses.length <= spans.at(-1).to - spans[0].from;
+  return skipsWeeks ? null : progressionsIn(doses, units);
+}

@@ -1,6 +1,7 @@
 // What a workout's latest logs say about its dose. A log here is
 // {entries, effort, pain, targets}, with its own version's items for that week.
 import {MEASURE_FIELDS} from '../doses.js';
+import {entriesFor} from '../logs/entries.js';
 import {isHighPain} from '../pain.js';
 
 export const LOGS_CONSIDERED = 3;
@@ -22,14 +23,8 @@ const meets = (set, item) =>
 const metTargets = ({entries, targets}) =>
   targets.every(
     (item) =>
-      setsOf(item, entries).filter((set) => meets(set, item)).length >=
+      entriesFor(item, entries).filter((set) => meets(set, item)).length >=
       item.sets,
-  );
-
-export const setsOf = (item, entries) =>
-  entries.filter(
-    ({exerciseId, order}) =>
-      exerciseId === item.exerciseId && (order ?? item.order) === item.order,
   );
 
 const wentWell = (log) =>
@@ -44,4 +39,22 @@ export function readinessOf(logs) {
     ready: latest.length === LOGS_CONSIDERED && latest.every(wentWell),
     highPain: latest.find(({pain}) => isHighPain(pain))?.pain ?? null,
   };
+}
+
+/**
+ * What the client last did of a group's item, from `lastLogged` (newest first):
+ * in this workout if they have done it there, and otherwise in any.
+ */
+export function lastLoggedOf(item, group, lastLogged) {
+  const isSameExercise = ({exerciseId}) => exerciseId === item.exerciseId;
+  const isHeldTwice = group.items.filter(isSameExercise).length > 1;
+  const preferences = [
+    ({groupId}) => groupId === group.groupId,
+    ({side}) => isHeldTwice && side === item.side,
+    ({order}) => isHeldTwice && order === group.items.indexOf(item),
+  ];
+  return preferences.reduce(
+    (found, fits) => (found.some(fits) ? found.filter(fits) : found),
+    lastLogged.filter(isSameExercise),
+  )[0];
 }

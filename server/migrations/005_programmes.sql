@@ -56,6 +56,8 @@ create table publications (
   superseded_on date,
   -- The version without its items, so that a schedule never reads whole versions.
   outline json not null,
+  -- Leads to the client's last dose of an exercise without reading every version.
+  exercise_ids uuid[] not null default '{}',
   foreign key (programme_id, version) references programme_versions on delete cascade
 );
 create index on publications (client_id, id);

@@ -2,7 +2,7 @@ import {z} from '../../domain/fields.js';
 
 const amount = z.number().nullable();
 
-const targets = {
+export const targets = {
   sets: z.number(),
   targetReps: amount,
   targetSeconds: amount,

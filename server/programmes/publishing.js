@@ -1,5 +1,5 @@
 import {addDays, dateIn, latestOf} from '../../domain/dates.js';
-import {outlineOf} from '../../domain/programmes/content.js';
+import {exerciseIdsOf, outlineOf} from '../../domain/programmes/content.js';
 import {publishProblems} from '../../domain/programmes/schema.js';
 import {lockClient} from '../clients/access.js';
 import {prepared} from '../database/prepared.js';
@@ -25,8 +25,9 @@ const insertPublication = prepared(`
     update publications set superseded_on = $6 where client_id = $1 and superseded_on is null
   )
   insert into publications
-    (client_id, programme_id, version, published_at, published_by, published_on, outline)
-  values ($1, $2, $3, $4, $5, $6, $7)`);
+    (client_id, programme_id, version, published_at, published_by, published_on, outline,
+      exercise_ids)
+  values ($1, $2, $3, $4, $5, $6, $7, $8)`);
 
 const findScheduled = prepared(`
   select p.id as programme_id, c.id, c.user_id, c.tz
@@ -55,6 +56,7 @@ async function publishNow(services, client, programme, {proId, message}) {
     proId,
     publishedOn,
     outline,
+    exerciseIdsOf(programme.workouts),
   );
   const clientId = client.id;
   await notify(services, [{kind: 'programme', clientId}]);
