@@ -1,4 +1,5 @@
 import {sendEmail} from '../mail/send.js';
+import {removeUnusedMedia} from '../media/cleanUp.js';
 import {
   retryPushes,
   sendNewPushes,
@@ -13,6 +14,7 @@ import {publishScheduled} from '../programmes/publishing.js';
 export const scheduledSteps = {
   publishScheduled,
   sendWaitingPushes,
+  removeUnusedMedia,
 };
 
 /** What `enqueue` can name. Each takes the services and its payload. */

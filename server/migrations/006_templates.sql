@@ -7,9 +7,10 @@ create table templates (
   -- With whichever team its owner is in.
   shared boolean not null default false,
   starter boolean not null default false,
+  starter_key text,
   updated_at timestamptz not null
 );
-create index on templates (owner_pro_id);
+create unique index on templates (owner_pro_id, starter_key);
 
 create table template_exercises (
   template_id uuid not null references templates on delete cascade,
