@@ -156,7 +156,9 @@ export const contract = [
       async (world) => {
         const {files} = world.device;
         const cancel = new AbortController();
-        const upload = files.upload('/silent', await pickPhoto(world), cancel);
+        const upload = files.upload('/silent', await pickPhoto(world), {
+          signal: cancel.signal,
+        });
         await world.user.willChoose(null);
         const picked = [
           await files.pickPhoto(),

@@ -7,7 +7,7 @@ export default {
     date: 'Choose a date',
     time: 'Choose a time',
     done: 'Done',
-    clear: 'Clear',
+    clear: 'Clear {{label}}',
   },
   camera: {
     denied:
