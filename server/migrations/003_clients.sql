@@ -14,6 +14,13 @@ create table clients (
   condition_tags jsonb not null default '[]',
   precautions text not null default '',
   phone text not null default '',
+  onset_kind text not null default 'injury'
+    check (onset_kind in ('injury', 'surgery')),
+  onset_date date,
+  -- For each type of attention reason, the occasion that was last dismissed.
+  dismissed jsonb not null default '{}',
+  archived_at timestamptz,
+  outcome text,
   created_at timestamptz not null,
   joined_at timestamptz
 );
@@ -41,6 +48,42 @@ create table care_team (
 );
 create index on care_team (pro_id, client_id);
 
+-- Voiding an invite deletes it, and its links with it.
+create table invites (
+  code text primary key,
+  client_id uuid not null unique references clients on delete cascade,
+  pro_id uuid not null references users on delete cascade,
+  expires_at timestamptz not null,
+  emailed_at timestamptz,
+  used_at timestamptz
+);
+create index on invites (pro_id);
+create index invited_addresses on clients (email) where status = 'invited';
+
+-- Those that can be redeemed until they expire.
+create view open_invites as
+select i.*, c.name, c.email, c.tz, pro.name as pro_name, pro.clinic_name
+from invites i
+join clients c on c.id = i.client_id and c.status = 'invited'
+join users pro on pro.id = i.pro_id and pro.deletion_requested_at is null
+where i.used_at is null;
+
+-- One for each email sent, so that a resend doesn't break the first link.
+create table invite_links (
+  token_hash bytea primary key,
+  code text not null references invites on delete cascade
+);
+create index on invite_links (code);
+
+create table stage_changes (
+  id integer primary key generated always as identity,
+  client_id uuid not null references clients on delete cascade,
+  stage text not null,
+  changed_at timestamptz not null,
+  changed_by uuid references users on delete set null
+);
+create index on stage_changes (client_id);
+
 -- Days on which nothing is due. Both dates are included.
 create table client_breaks (
   id uuid primary key default gen_random_uuid(),
@@ -54,6 +97,7 @@ create table client_breaks (
 create index on client_breaks (client_id);
 
 create table access_history (
+  id bigint generated always as identity,
   client_id uuid not null references clients on delete cascade,
   pro_id uuid references users on delete set null,
   area text not null,
@@ -63,4 +107,4 @@ create table access_history (
   period integer not null,
   unique (client_id, pro_id, area, action, period)
 );
-create index on access_history (client_id, at desc);
+create index on access_history (client_id, id desc);

@@ -1,0 +1,47 @@
+import {date, email, line, personName, text, z} from '../fields.js';
+
+/** In the order in which a client goes through them. */
+export const STAGES = ['rehab', 'return_to_activity', 'performance'];
+
+export const STATUSES = ['active', 'invited', 'archived'];
+
+export const ONSET_KINDS = ['injury', 'surgery'];
+
+export const OUTCOMES = [
+  'goals_met',
+  'self_managing',
+  'referred',
+  'stopped',
+  'other',
+];
+
+/** The outcome of a record that holds what the wrong person entered. */
+export const DETACHED = 'detached';
+
+export const MOST_CONDITIONS = 12;
+
+export const phoneNumber = text(40).regex(
+  /^$|(\d\D*){3}/,
+  'Enter a phone number such as 020 7946 0000.',
+);
+
+export const conditionSchema = z.object({
+  code: text(16).toUpperCase().default(''),
+  title: line(120, 'Give the condition a title.'),
+});
+
+export const profileSchema = z.object({
+  stage: z.enum(STAGES),
+  goals: text(1000),
+  precautions: text(1000),
+  phone: phoneNumber,
+  onsetKind: z.enum(ONSET_KINDS),
+  onsetDate: date.nullable(),
+  conditionTags: z.array(conditionSchema).max(MOST_CONDITIONS),
+});
+
+export const inviteSchema = z.object({name: personName, email});
+
+export const archiveSchema = z.object({
+  outcome: z.enum(OUTCOMES, 'Choose an outcome.'),
+});

@@ -1,0 +1,91 @@
+import moment from 'moment-timezone';
+import {joinLink} from '../../domain/clients/invites.js';
+import {firstNameOf} from '../../domain/names.js';
+import {hashOf, newToken} from '../accounts/sessions.js';
+import {findUserByEmail} from '../accounts/users.js';
+import {conflict} from '../errors.js';
+import {announceChange} from '../live/announce.js';
+import {sendNow} from '../mail/send.js';
+import {rateLimit} from '../rateLimits.js';
+import {findInviteOf, findLiveInvite} from './queries.js';
+
+const EMAILS_AN_HOUR = 5;
+
+const emailLimit = rateLimit({
+  name: 'invite-emails',
+  points: EMAILS_AN_HOUR,
+  seconds: 3600,
+  message: `An invite can be emailed ${EMAILS_AN_HOUR} times an hour.`,
+});
+
+async function newLinkToken({db}, code) {
+  const token = newToken();
+  await db
+    .insertInto('inviteLinks')
+    .values({tokenHash: hashOf(token), code})
+    .execute();
+  return token;
+}
+
+async function howToJoin(services, {code, email}) {
+  const {publicUrl} = services.settings;
+  if (await findUserByEmail(services, email)) {
+    return {
+      how: 'This address already has an account. Sign in as a client to accept or decline.',
+      button: {label: 'Open Stepwell', url: `${publicUrl}/app/`},
+    };
+  }
+  const token = await newLinkToken(services, code);
+  return {
+    how: 'Join with the link below, or enter this code in the app.',
+    code,
+    button: {label: 'Join Stepwell', url: joinLink(publicUrl, {code, token})},
+  };
+}
+
+async function send(services, invite) {
+  const {name, email, proName, clinicName, expiresAt, tz} = invite;
+  const {how, ...ways} = await howToJoin(services, invite);
+  await sendNow(services, email, {
+    subject: `${proName} has invited you to Stepwell`,
+    heading: `Hello ${firstNameOf(name)}`,
+    paragraphs: [
+      `${clinicName ? `${proName} of ${clinicName}` : proName} has invited you to Stepwell, where you can follow your programme and keep in touch.`,
+      how,
+    ],
+    ...ways,
+    footnote: `This invite is for you alone, so please don’t forward it. It works until ${moment.tz(expiresAt, tz).format('D MMMM')}. If you weren’t expecting it, you can ignore it.`,
+  });
+  await services.db
+    .updateTable('invites')
+    .set({emailedAt: services.clock.now()})
+    .where('code', '=', invite.code)
+    .execute();
+}
+
+/** `email` is the address that the professional was shown: it goes there or nowhere. */
+export async function emailInvite(services, pro, clientId, email) {
+  const invite = await findInviteOf(services, clientId);
+  if (invite?.email !== email || invite.expiresAt <= services.clock.now()) {
+    throw conflict(
+      'invite_changed',
+      'This invite has changed or expired, so it wasn’t emailed.',
+    );
+  }
+  const sender = `${pro.id} ${email}`;
+  await emailLimit.spend(services, sender);
+  try {
+    await send(services, invite);
+  } catch (error) {
+    await emailLimit.refund(services, sender);
+    throw error;
+  }
+  await announceChange(services, clientId);
+  return findInviteOf(services, clientId);
+}
+
+/** The queued task for an import. An invite that was voided meanwhile isn't sent. */
+export async function emailQueuedInvite(services, {code}) {
+  const invite = await findLiveInvite(services, {code});
+  if (invite && !invite.emailedAt) await send(services, invite);
+}
