@@ -1,6 +1,25 @@
 import {itemInWeek} from '../doses.js';
+import {roundTo} from '../numbers.js';
 import {nearestWeek} from '../schedule.js';
 
 /** A workout's items as its version prescribes them for a date. */
 export const targetsOn = (version, workout, date) =>
   workout.items.map((item) => itemInWeek(item, nearestWeek(version, date)));
+
+/** One set of an item, done just as it asks. */
+export const setAsPrescribed = (item) => ({
+  reps: item.targetReps,
+  seconds: item.targetSeconds,
+  metres: item.targetMetres,
+  loadKg: item.targetLoadKg,
+});
+
+/** 'under' if any value fell short of its target, else 'over' if any passed it, else 'met'. */
+export function compareSet(entry, item) {
+  const gaps = Object.entries(setAsPrescribed(item))
+    .filter(([, target]) => target != null)
+    // Pounds typed back in differ from their kilograms by a few grams.
+    .map(([field, target]) => roundTo((entry[field] ?? 0) - target, 2));
+  if (gaps.some((gap) => gap < 0)) return 'under';
+  return gaps.some((gap) => gap > 0) ? 'over' : 'met';
+}

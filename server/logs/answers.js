@@ -59,3 +59,12 @@ export const logWithTargetsAnswer = logAnswer.extend({
     deletionRequestedAt: z.string().nullable(),
   }),
 });
+
+export const soreReportAnswer = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  pain: z.number(),
+  comment: z.string(),
+  reportedAt: z.string(),
+  syncState: logAnswer.shape.syncState,
+});

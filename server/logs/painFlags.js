@@ -1,5 +1,6 @@
 import {prepared} from '../database/prepared.js';
 import {announce, announceChange} from '../live/announce.js';
+import {notify} from '../notifications/notify.js';
 
 const insertFlag = prepared(`
   insert into pain_flags (client_id, log_id, pain, raised_at) values ($1, $2, $3, $4)
@@ -18,6 +19,9 @@ export async function raiseFlag(services, user, client, {id: logId, pain}) {
   );
   await announce(services, [
     {type: 'flag.pain', clientId: client.id, logId, pain},
+  ]);
+  await notify(services, [
+    {kind: 'pain', clientId: client.id, senderId: user.id, logId},
   ]);
   return flag;
 }

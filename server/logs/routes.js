@@ -1,22 +1,33 @@
 import {deviceId, recordId, wholeNumber, z} from '../../domain/fields.js';
-import {correctionSchema, logSchema} from '../../domain/logs/schema.js';
+import {
+  correctionSchema,
+  logSchema,
+  soreReportSchema,
+} from '../../domain/logs/schema.js';
 import {listOf, noContent} from '../answers.js';
-import {careTeam, careTeamOrClient, clientAt, clientOf} from '../policies.js';
-import {logAnswer, logWithTargetsAnswer} from './answers.js';
+import {
+  careTeam,
+  careTeamOrClient,
+  clientAt,
+  clientOf,
+  theClient,
+} from '../policies.js';
+import {logAnswer, logWithTargetsAnswer, soreReportAnswer} from './answers.js';
 import {clearFlag} from './painFlags.js';
 import {listLogs, readLog} from './queries.js';
 import {correctLog, saveLog} from './saving.js';
+import {reportSoreness} from './soreness.js';
 
 const tags = ['Logs'];
 const logInPath = clientOf('logs', 'params.id');
 const params = z.object({id: deviceId});
-const savedOnce = {
-  200: logAnswer.describe('This id was saved before'),
-  201: logAnswer,
-};
+const savedOnce = (answer) => ({
+  200: answer.describe('This id was saved before'),
+  201: answer,
+});
 
-const sendSaved = (reply, {isNew, log}) =>
-  reply.code(isNew ? 201 : 200).send(log);
+const sendSaved = (reply, {isNew, saved}) =>
+  reply.code(isNew ? 201 : 200).send(saved);
 
 export default async function logRoutes(app) {
   const {services} = app;
@@ -29,7 +40,7 @@ export default async function logRoutes(app) {
         tags,
         summary: 'Log a workout; from a professional, as done in the clinic',
         body: logSchema,
-        response: savedOnce,
+        response: savedOnce(logAnswer),
       },
     },
     async ({user, client, body}, reply) =>
@@ -95,7 +106,7 @@ export default async function logRoutes(app) {
           'Correct a log: a client their own, a professional one made in the clinic',
         params,
         body: correctionSchema,
-        response: savedOnce,
+        response: savedOnce(logAnswer),
       },
     },
     async ({user, client, params, body}, reply) =>
@@ -103,5 +114,21 @@ export default async function logRoutes(app) {
         reply,
         await correctLog(services, user, client, params.id, body),
       ),
+  );
+
+  app.post(
+    '/sore-reports',
+    {
+      config: {access: theClient(clientAt('body.clientId'))},
+      schema: {
+        tags,
+        summary:
+          'Tell the care team “Too sore today”, which completes no workout',
+        body: soreReportSchema,
+        response: savedOnce(soreReportAnswer),
+      },
+    },
+    async ({client, body}, reply) =>
+      sendSaved(reply, await reportSoreness(services, client, body)),
   );
 }

@@ -55,7 +55,7 @@ function matchToTargets(input, targets) {
   return {entries, partial: isPartial(entries, targets)};
 }
 
-/** Stores a log, unless its id is stored already. Gives `{log, isNew}`. */
+/** Stores a log, unless its id is stored already. Gives `{saved, isNew}`. */
 export async function saveLog(outer, user, client, input) {
   const {workout, version} = await requireWorkout(outer, input);
   const now = outer.clock.now();
@@ -84,11 +84,11 @@ export async function saveLog(outer, user, client, input) {
     // Also for a repeat, in case the first try stopped just short of this.
     await announceChange(services, client.id);
     if (!isNew)
-      return {isNew: false, log: await requireLog(services, client, log.id)};
+      return {isNew: false, saved: await requireLog(services, client, log.id)};
     const flag = isHighPain(log.pain)
       ? await raiseFlag(services, user, client, log)
       : null;
-    return {isNew: true, log: {...log, flag}};
+    return {isNew: true, saved: {...log, flag}};
   }
   // Without a flag there is a single write, which needs no transaction.
   return isHighPain(log.pain) ? inTransaction(outer, store) : store(outer);
@@ -137,6 +137,6 @@ export const correctLog = (outer, user, client, logId, input) =>
     }
     return {
       isNew: Boolean(isNew),
-      log: await requireLog(services, client, logId),
+      saved: await requireLog(services, client, logId),
     };
   });

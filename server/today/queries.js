@@ -1,0 +1,90 @@
+import {addDays, addTime, dateIn, DAY} from '../../domain/dates.js';
+import {CORRECTION_DAYS} from '../../domain/logs/corrections.js';
+import {exerciseIdsOf} from '../../domain/programmes/content.js';
+import {packVersion, versionsToHold} from '../../domain/today/versions.js';
+import {prepared} from '../database/prepared.js';
+import {LOG_COLUMNS} from '../logs/queries.js';
+import {
+  allBreaks,
+  logsSince,
+  publicationsSince,
+} from '../programmes/scheduleFacts.js';
+
+// The schedule covers the current programme, and at least this many past days.
+const DAYS_BACK = 34;
+
+const NO_RECORD = {
+  client: null,
+  publications: [],
+  breaks: [],
+  logs: [],
+  careTeam: [],
+  soreReport: null,
+};
+
+const findSchedule = prepared(`
+  select json_build_object('id', c.id, 'name', c.name, 'tz', c.tz, 'status', c.status) as client,
+    s.since, ${publicationsSince('s.since')} as publications, ${allBreaks} as breaks,
+    ${logsSince('s.since')} as logs,
+    (select coalesce(json_agg(json_build_object(
+        'name', u.name, 'clinicName', u.clinic_name, 'clinicPhone', u.clinic_phone
+      ) order by t.added_at), '[]')
+      from care_team t join users u on u.id = t.pro_id
+      where t.client_id = c.id and u.deletion_requested_at is null) as care_team,
+    (select json_build_object(
+        'id', id, 'clientId', client_id, 'pain', pain, 'comment', comment, 'reportedAt', iso(reported_at))
+      from sore_reports where client_id = c.id order by reported_at desc limit 1) as sore_report
+  from clients c, lateral (
+    select least($2::date, (
+      select (outline ->> 'startDate')::date from publications
+      where client_id = c.id order by id desc limit 1)) as since
+    -- Keeps the planner from working this out again for each use.
+    offset 0) s
+  where c.id = $1`);
+
+const findRecentLogs = prepared(`
+  select ${LOG_COLUMNS} from (
+    select *, row_number() over (partition by group_id order by completed_at desc) as place
+    from (select * from logs where client_id = $1 order by completed_at desc limit 60) latest
+  ) l
+  where l.completed_at >= $2 or l.place = 1
+  order by l.completed_at desc`);
+
+const findVersions = prepared(`
+  select v.programme_id, v.version, v.title, v.start_date, v.weeks, v.workouts,
+    (select name from users where id = v.saved_by and deletion_requested_at is null) as author_name
+  from unnest($1::uuid[], $2::int[]) wanted (programme_id, version),
+  lateral (
+    select * from programme_versions
+    where programme_id = wanted.programme_id and version = wanted.version limit 1) v`);
+
+const findExercises = prepared(`
+  select id, instructions, media_url, media_type, equipment from exercises
+  where id = any($1) order by array_position($1, id)`);
+
+/** All that a device needs to show and log a client's days without a connection. */
+export async function readPlan({db, clock}, {id, tz}, otherDate) {
+  const now = clock.now();
+  const today = dateIn(now, tz);
+  const since = addDays(today, -DAYS_BACK);
+  const [[schedule = {...NO_RECORD, since}], recentLogs] = await Promise.all([
+    findSchedule(db, id, since),
+    findRecentLogs(db, id, addTime(now, -CORRECTION_DAYS * DAY)),
+  ]);
+  const held = versionsToHold(schedule.publications, today, otherDate);
+  const versions = await findVersions(
+    db,
+    held.map(({programmeId}) => programmeId),
+    held.map(({version}) => version),
+  );
+  const exercises = await findExercises(
+    db,
+    exerciseIdsOf(versions.flatMap(({workouts}) => workouts)),
+  );
+  return {
+    ...schedule,
+    recentLogs,
+    versions: versions.map(packVersion),
+    exercises,
+  };
+}
