@@ -15,7 +15,7 @@ const doseSchema = z.object({
   targetReps: target('targetReps'),
   targetSeconds: target('targetSeconds'),
   targetMetres: target('targetMetres'),
-  holdSeconds: target('holdSeconds'),
+  holdSeconds: target('holdSeconds').nullable(),
 });
 
 export const exerciseSchema = z.object({

@@ -11,6 +11,10 @@ export const exerciseAnswer = z.object({
   measure: z.enum(MEASURES),
   defaultDose: z.record(z.string(), z.number()).nullable(),
   equipment: z.array(z.string()),
+  starterKey: z
+    .string()
+    .nullable()
+    .describe('Set if it came from the starter set'),
   deletedAt: z.string().nullable(),
 });
 

@@ -5,7 +5,7 @@ const {compare} = new Intl.Collator('en', {numeric: true});
 
 const findOwn = prepared(`
   select id, owner_pro_id, name, instructions, media_url, media_type, measure,
-    equipment, default_dose, deleted_at
+    equipment, default_dose, starter_key, deleted_at
   from exercises where owner_pro_id = $1 and deleted_at is null`);
 
 // `current` is whether the exercise is still prescribed or drafted, rather than only in past versions.

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {MEASURE_FIELDS} from '../../../domain/doses.js';
+import {drawingUrlOf} from '../../../domain/media/urls.js';
 import {
   exerciseIdsOf,
   storedWorkout,
@@ -7,7 +8,6 @@ import {
 import {workoutSchema} from '../../../domain/programmes/schema.js';
 import {inTransaction} from '../../database/transaction.js';
 import {starterExercises} from './catalogue/index.js';
-import {pictureUrlOf} from './pictures.js';
 import {starterTemplates} from './templates.js';
 
 const originals = new Map(
@@ -63,7 +63,7 @@ const addExercises = ({db}, pro) =>
         ...fields,
         ownerProId: pro.id,
         starterKey: key,
-        mediaUrl: pictureUrlOf(key),
+        mediaUrl: drawingUrlOf(key),
         mediaType: 'image',
       })),
     )

@@ -1,16 +1,15 @@
 import once from 'lodash/once.js';
 import sharp from 'sharp';
+import {drawingUrlOf} from '../../../domain/media/urls.js';
 import {starterExercises} from './catalogue/index.js';
 import {drawPositions, drawThumbnail} from './drawing/index.js';
-
-export const pictureUrlOf = (key) => `/media/starter-${key}.png`;
 
 const render = (svg) => sharp(Buffer.from(svg)).removeAlpha().png().toBuffer();
 
 // Everyone's copies share these. Each is drawn when first asked for, then kept.
 const pictures = new Map(
   starterExercises.map(({key, drawing}) => [
-    pictureUrlOf(key),
+    drawingUrlOf(key),
     {
       full: once(() => render(drawPositions(drawing))),
       thumb: once(() => render(drawThumbnail(drawing))),

@@ -1,1 +1,20 @@
-export default {};
+export default {
+  picture: 'How to do {{name}}',
+  video: 'Video of {{name}}',
+  unavailable: {
+    image: 'The picture can’t be shown just now.',
+    video: 'The video can’t be played just now.',
+  },
+  none: 'Show how it’s done',
+  limits: 'A photo up to {{image}}, or a video up to {{video}}',
+  pickPhoto: 'Choose photo',
+  pickVideo: 'Choose video',
+  takePhoto: 'Take photo',
+  filmVideo: 'Film video',
+  remove: {image: 'Remove picture', video: 'Remove video'},
+  upload: 'Upload',
+  uploading: 'Uploading · {{percent}}%',
+  preparing: 'Getting it ready…',
+  cancelUpload: 'Cancel upload',
+  openSettings: 'Open settings',
+};

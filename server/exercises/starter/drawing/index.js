@@ -1,9 +1,10 @@
+import {DRAWING} from '../../../../domain/media/urls.js';
 import {drawFigure} from './figure.js';
 import {boundsOf} from './geometry.js';
 import {colours, group} from './shapes.js';
 import {solve} from './skeleton.js';
 
-const PANEL = {width: 640, height: 600, margin: 46};
+const PANEL = {width: DRAWING.width / 2, height: DRAWING.height, margin: 46};
 const THUMB = {width: 240, height: 240, margin: 14};
 
 // `above` makes a close-up of the body above that height.
