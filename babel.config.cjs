@@ -1,2 +1,6 @@
-// The preset adds the worklets plugin that reanimated needs.
-module.exports = {presets: ['babel-preset-expo']};
+module.exports = {
+  // The preset adds the worklets plugin that reanimated needs.
+  presets: ['babel-preset-expo'],
+  // Jest has no import(), by which screens are loaded.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
+};

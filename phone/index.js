@@ -55,6 +55,9 @@ export function createPhoneDevice({
     speech,
     keepAwake,
     signalTimerEnd,
+    // A phone closes an app without asking it.
+    warnBeforeClosing: () => () => {},
+    reload: null,
     push,
     Root: createRoot(CameraHost),
     KeyboardAvoider,

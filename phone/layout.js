@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   KeyboardAvoidingView,
@@ -13,6 +13,7 @@ export const createRoot = (CameraHost) =>
   function Root({children}) {
     return (
       <GestureHandlerRootView style={styles.fill}>
+        <StatusBar barStyle="light-content" />
         <KeyboardProvider>
           {children}
           <CameraHost />

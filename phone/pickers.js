@@ -6,6 +6,7 @@ import {
 } from 'expo-image-picker';
 import {addLocalFile} from './localFiles.js';
 import {requireCamera} from './permissions.js';
+import {sheetClosed} from './sheetClosed.js';
 
 // Android's file providers disagree about what a CSV file is.
 const DOCUMENT_TYPES = {
@@ -28,8 +29,9 @@ const VIDEO = {
 // A minute in full HD stays within the upload limit.
 const MAX_FILM_SECONDS = 60;
 
-async function fileFrom(picking) {
-  const {canceled, assets} = await picking;
+async function fileFrom(picker, options) {
+  await sheetClosed();
+  const {canceled, assets} = await picker(options);
   if (canceled) return null;
   const [{uri, name, fileName, mimeType}] = assets;
   return addLocalFile(uri, {name: name ?? fileName, type: mimeType});
@@ -37,19 +39,18 @@ async function fileFrom(picking) {
 
 export const pickers = {
   pickPhoto: () =>
-    fileFrom(launchImageLibraryAsync({mediaTypes: 'images', quality: 0.9})),
-  pickVideo: () => fileFrom(launchImageLibraryAsync(VIDEO)),
+    fileFrom(launchImageLibraryAsync, {mediaTypes: 'images', quality: 0.9}),
+  pickVideo: () => fileFrom(launchImageLibraryAsync, VIDEO),
   pickDocument: (extensions) =>
-    fileFrom(
-      getDocumentAsync({
-        type: extensions.flatMap((name) => DOCUMENT_TYPES[name] ?? '*/*'),
-        copyToCacheDirectory: true,
-      }),
-    ),
+    fileFrom(getDocumentAsync, {
+      type: extensions.flatMap((name) => DOCUMENT_TYPES[name] ?? '*/*'),
+      copyToCacheDirectory: true,
+    }),
   async filmVideo() {
     await requireCamera();
-    return fileFrom(
-      launchCameraAsync({...VIDEO, videoMaxDuration: MAX_FILM_SECONDS}),
-    );
+    return fileFrom(launchCameraAsync, {
+      ...VIDEO,
+      videoMaxDuration: MAX_FILM_SECONDS,
+    });
   },
 };

@@ -48,6 +48,8 @@ import {createContext} from 'react';
  *   speech                    {speak(text), stop()}; speak resolves when it falls silent
  *   keepAwake()               returns the function that lets the screen sleep again
  *   signalTimerEnd()          a sound or a vibration
+ *   warnBeforeClosing()       a browser asks before the page closes; returns its undo
+ *   reload()                  loads the page again; null on phones
  *   push                      the PushGateway that the entry handed in, or null
  *
  * Components

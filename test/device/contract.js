@@ -56,8 +56,8 @@ export const contract = [
     expected: [
       'DateInput FormScroll Image KeyboardAvoider Root TimeInput Video clock ' +
         'copyText credentials files foreground keepAwake locale media name ' +
-        'network openSocket passkeys permissions platform push serverUrl ' +
-        'shareText signalTimerEnd speech storage',
+        'network openSocket passkeys permissions platform push reload serverUrl ' +
+        'shareText signalTimerEnd speech storage warnBeforeClosing',
       'download filmVideo hasCamera keep pickDocument pickPhoto pickVideo ' +
         'release takePhoto upload',
       'check openSettings request',

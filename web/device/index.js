@@ -7,7 +7,7 @@ import {Image, Video} from './MediaViews.js';
 import {nameBrowser} from './name.js';
 import {passkeys} from './passkeys.js';
 import {permissions} from './permissions.js';
-import {foreground, network} from './presence.js';
+import {foreground, network, warnBeforeClosing} from './presence.js';
 import {copyText, shareText} from './sharing.js';
 import {storage} from './storage.js';
 import {keepAwake, signalTimerEnd, speech} from './workoutAids.js';
@@ -43,6 +43,8 @@ export function createBrowserDevice({push = null} = {}) {
     speech,
     keepAwake,
     signalTimerEnd,
+    warnBeforeClosing,
+    reload: () => location.reload(),
     push,
     Root,
     KeyboardAvoider,

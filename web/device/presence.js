@@ -16,3 +16,6 @@ export const foreground = {
   subscribe: (listener) =>
     listen(document, ['visibilitychange'], () => listener(!document.hidden)),
 };
+
+export const warnBeforeClosing = () =>
+  listen(window, ['beforeunload'], (event) => event.preventDefault());

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {configure} from '@testing-library/react-native';
-import {AppState, Platform} from 'react-native';
+import {AppState, Platform, ReactNativeVersion} from 'react-native';
 import {installNetwork} from './network.js';
 import {phone} from './phone.js';
 
@@ -45,7 +45,11 @@ jest.mock('react-native-vision-camera', () => mockOf('visionCamera'));
 installNetwork();
 configure({asyncUtilTimeout: 20_000});
 
-Object.assign(Platform.constants, {Brand: 'google', Model: 'Pixel 9'});
+Object.assign(Platform.constants, {
+  Brand: 'google',
+  Model: 'Pixel 9',
+  reactNativeVersion: ReactNativeVersion,
+});
 
 AppState.addEventListener = (type, listener) => {
   if (type === 'change') phone.appStateListeners.add(listener);
