@@ -11,6 +11,7 @@ import requestLimit from './plugins/requestLimit.js';
 import requestLog from './plugins/requestLog.js';
 import sameOrigin from './plugins/sameOrigin.js';
 import schemas from './plugins/schemas.js';
+import sockets from './plugins/sockets.js';
 
 /** Builds the API from the services it is handed, without listening. */
 export async function buildApp(services, fastifyOptions) {
@@ -23,6 +24,7 @@ export async function buildApp(services, fastifyOptions) {
   app.decorate('services', services);
 
   for (const plugin of [
+    sockets,
     requestLog,
     schemas,
     errors,

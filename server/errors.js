@@ -22,5 +22,12 @@ export const forbidden = () => new Refusal(403, 'forbidden', UNKNOWN_RECORD);
 export const conflict = (code, message, details) =>
   new Refusal(409, code, message, details);
 
+export const serverFault = () =>
+  new Refusal(
+    500,
+    'server_error',
+    'Something went wrong on our side. Please try again.',
+  );
+
 /** Stops the server from starting. Its message is one sentence that says what to do. */
 export class StartError extends Error {}

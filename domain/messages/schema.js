@@ -1,6 +1,7 @@
 import {
   date,
   deviceId,
+  instant,
   orNull,
   requiredText,
   text,
@@ -32,8 +33,11 @@ export const messageSchema = z
 
 export const readSchema = z.object({
   upTo: z
-    .union([messageSeq, z.guid()], 'Give a message’s seq or its id.')
-    .describe('The seq or the id of the last message read'),
+    .union(
+      [messageSeq, z.guid(), instant],
+      'Give a message’s seq, id or sentAt.',
+    )
+    .describe('The seq, id or sentAt of the last message read'),
 });
 
 export const awayNoticeSchema = z.object({

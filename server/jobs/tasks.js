@@ -1,5 +1,6 @@
 import {sendEmail} from '../mail/send.js';
 import {removeUnusedMedia} from '../media/cleanUp.js';
+import {emailUnread} from '../notifications/emails.js';
 import {
   retryPushes,
   sendNewPushes,
@@ -14,6 +15,7 @@ import {publishScheduled} from '../programmes/publishing.js';
 export const scheduledSteps = {
   publishScheduled,
   sendWaitingPushes,
+  emailUnread,
   removeUnusedMedia,
 };
 

@@ -20,7 +20,8 @@ export const listMessages = async ({db}, threadId, before = null) =>
   pageOf(await findPage(db, threadId, before), PAGE_SIZE, ({seq}) => seq);
 
 export const findSentMessage = prepared(`
-  select ${MESSAGE} from messages m where m.sender_id = $1 and m.client_msg_id = $2`);
+  select ${MESSAGE} from messages m
+  where m.thread_id = $1 and m.sender_id = $2 and m.client_msg_id = $3`);
 
 /** Each with `memberIds`: those who may read it at this moment. */
 export const findMessagesWithMembers = prepared(`

@@ -29,7 +29,7 @@ create table messages (
   sent_at timestamptz not null,
   unique (thread_id, seq)
 );
-create unique index messages_sent_once on messages (sender_id, client_msg_id)
+create unique index messages_sent_once on messages (sender_id, client_msg_id, thread_id)
   where client_msg_id is not null;
 create index messages_written on messages (thread_id, seq) include (sender_id)
   where not automated;

@@ -27,3 +27,6 @@ export const forgetTokens = ({db}, userId, tokens) =>
     .where('userId', '=', userId)
     .where('token', 'in', tokens)
     .execute();
+
+export const withdrawToken = ({db}, {sessionId}) =>
+  db.deleteFrom('deviceTokens').where('sessionId', '=', sessionId).execute();

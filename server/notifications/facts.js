@@ -1,7 +1,7 @@
 import {shownName} from '../accounts/shownName.js';
 
 /** SQL for what it takes to word and to time each row of `source`, named n. */
-export const factsOf = (source, moreColumns) => `
+export const factsOf = (source, ...moreColumns) => `
   select n.id, n.user_id, n.client_id, n.kind, n.log_id, t.id as thread_id,
     u.tz, u.notification_settings as settings,
     (select ${shownName('m.sender_id')} from messages m
@@ -17,8 +17,8 @@ export const factsOf = (source, moreColumns) => `
       else not exists (
         select from thread_reads
         where thread_id = t.id and user_id = u.id and up_to >= n.message_seq)
-    end as unread,
-    ${moreColumns}
+    end as unread
+    ${moreColumns.map((column) => `, ${column}`).join('')}
   from ${source} n
   join users u on u.id = n.user_id
   join threads t on t.client_id = n.client_id

@@ -1,6 +1,6 @@
 import plugin from 'fastify-plugin';
 import {sizeText} from '../../domain/limits.js';
-import {Refusal} from '../errors.js';
+import {Refusal, serverFault} from '../errors.js';
 
 function refusalFor(error, request) {
   if (error instanceof Refusal) return error;
@@ -12,11 +12,7 @@ function refusalFor(error, request) {
     return new Refusal(error.statusCode, 'bad_request', error.message);
   }
   request.log.error({err: error, req: request}, 'A request failed');
-  return new Refusal(
-    500,
-    'server_error',
-    'Something went wrong on our side. Please try again.',
-  );
+  return serverFault();
 }
 
 /** Gives every failure the shape `{code, message, fields?}`. */
