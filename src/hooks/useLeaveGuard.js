@@ -1,22 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useCallback, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useConfirm} from './useOverlays.js';
-
-/** Gives a function that asks whether unsaved changes may be thrown away. */
-export function useConfirmDiscard() {
-  const {t} = useTranslation();
-  const confirm = useConfirm();
-  return (question) =>
-    confirm({
-      title: t('common.leave.title'),
-      message: t('common.leave.message'),
-      confirmTitle: t('common.leave.confirm'),
-      cancelTitle: t('common.leave.cancel'),
-      danger: true,
-      ...question,
-    });
-}
+import {useConfirmDiscard} from './useOverlays.js';
 
 /**
  * Asks before the screen is left with unsaved changes. Returns `allowLeaving`,

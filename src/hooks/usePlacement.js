@@ -3,7 +3,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 /**
  * Where a screen stands. `kind` is 'tab', 'detail', 'pane' (a list beside a
- * detail, with that detail's `openParams`) or 'nested' (inside another Screen).
+ * detail, with that detail's `openParams`) or 'nested' (inside another Screen, with
+ * its `title`).
  */
 export const PlacementContext = createContext({kind: 'detail'});
 

@@ -15,12 +15,8 @@ export class HttpError extends Error {
 export const plainError = (error) => ({...error, message: error.message});
 
 /** Whether the same call may well succeed later. */
-export const isTemporary = ({status, code}) =>
-  code === 'network' ||
-  status === 0 ||
-  status === 408 ||
-  status === 429 ||
-  status >= 500;
+export const isTemporary = ({status}) =>
+  status === 0 || status === 408 || status === 429 || status >= 500;
 
 export const endsSignIn = ({status, code}) =>
   status === 401 || code === 'account_deleted';
@@ -58,6 +54,8 @@ export function createHttp({serverUrl, token, userId, onSlow, onSignInEnded}) {
     ...(userId && {'X-Stepwell-User': userId}),
   };
 
+  const slowLoads = new Set();
+
   async function request({
     url,
     method = 'GET',
@@ -67,9 +65,10 @@ export function createHttp({serverUrl, token, userId, onSlow, onSignInEnded}) {
   }) {
     const controller = new AbortController();
     const giveUp = setTimeout(() => controller.abort(), timeout);
-    let slow = false;
     const warn = setTimeout(() => {
-      slow = true;
+      // A slow save shows on its own button, and must not be cut short.
+      if (method !== 'GET') return;
+      slowLoads.add(controller);
       onSlow?.(true);
     }, SLOW_MS);
 
@@ -93,9 +92,11 @@ export function createHttp({serverUrl, token, userId, onSlow, onSignInEnded}) {
     } finally {
       clearTimeout(giveUp);
       clearTimeout(warn);
-      if (slow) onSlow?.(false);
+      if (slowLoads.delete(controller)) onSlow?.(false);
     }
   }
 
-  return {request, headers, token};
+  const abandonSlowLoads = () => slowLoads.forEach((load) => load.abort());
+
+  return {request, headers, abandonSlowLoads};
 }

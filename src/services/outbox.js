@@ -166,6 +166,9 @@ export function createOutbox({
       await kinds[item.kind].discarded?.(item, context);
     },
 
+    /** For an account that is gone, whose items can never be sent. */
+    clear: () => storage.removeAll(prefix),
+
     stop() {
       stopped = true;
       lanes.forEach((lane) => clearTimeout(lane.timer));

@@ -1,4 +1,5 @@
 import uniqueId from 'lodash/uniqueId.js';
+import {createTurns} from './turns.js';
 
 // Android can't read back a value of about 2 MB. A piece stays well below
 // that at three bytes a character, also once it is encrypted.
@@ -10,15 +11,7 @@ const PIECE = new RegExp(`[^]{1,${PIECE_LENGTH}}[\\uDC00-\\uDFFF]?`, 'g');
  * the order they were made, and a write cut short leaves the earlier value.
  */
 export function createStorage(strings) {
-  let lastCall = Promise.resolve();
-  const inTurn =
-    (call) =>
-    (...args) => {
-      const run = () => call(...args);
-      lastCall = lastCall.then(run, run);
-      return lastCall;
-    };
-
+  const inTurn = createTurns();
   const keysFrom = async (prefix) =>
     (await strings.getAllKeys()).filter((key) => key.startsWith(prefix));
   const piecesPrefix = (key) => `piece/${key}#`;

@@ -1,6 +1,7 @@
 import {Avatar as BaseAvatar} from '@rneui/themed';
 import {View} from 'react-native';
 import {makeStyles} from '../../assets/styles/index.js';
+import Text from './Text.js';
 
 function initialsOf(name) {
   const [first, ...rest] = name.trim().split(/\s+/);
@@ -18,16 +19,24 @@ export default function Avatar({name, size = 44, onTint}) {
       <BaseAvatar
         rounded
         size={size}
-        title={initialsOf(name)}
-        titleStyle={[styles.initials, {fontSize: size * 0.36}]}
+        renderCustomContent={
+          <Text
+            variant="strong"
+            tone="link"
+            allowFontScaling={false}
+            align="center"
+            style={{fontSize: size * 0.36, lineHeight: size}}
+          >
+            {initialsOf(name)}
+          </Text>
+        }
         containerStyle={onTint ? styles.onTint : styles.circle}
       />
     </View>
   );
 }
 
-const useStyles = makeStyles(({colors, type}) => ({
+const useStyles = makeStyles(({colors}) => ({
   circle: {backgroundColor: colors.tint},
   onTint: {backgroundColor: colors.surface},
-  initials: {...type.strong, lineHeight: undefined, color: colors.link},
 }));

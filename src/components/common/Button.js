@@ -94,7 +94,7 @@ export default function Button({
 
 const useStyles = makeStyles(({radius, sizes, space}) => ({
   shape: {borderRadius: radius.control},
-  share: {flexGrow: 1, flexBasis: 128},
+  share: {flexGrow: 1, flexBasis: 120},
   button: {
     minHeight: sizes.control,
     minWidth: sizes.target,

@@ -87,7 +87,7 @@ const useStyles = makeStyles(({colors, sizes, space}) => ({
     paddingHorizontal: sizes.cardPadding,
     paddingVertical: space.md,
   },
-  texts: {flex: 1},
+  texts: {flex: 1, gap: 1},
   titleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
   title: {flexShrink: 1},
   value: {maxWidth: '50%'},

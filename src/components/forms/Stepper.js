@@ -1,7 +1,7 @@
 import {mdiMinus, mdiPlus} from '@mdi/js';
 import clamp from 'lodash/clamp.js';
 import {useTranslation} from 'react-i18next';
-import {TextInput} from 'react-native';
+import {TextInput, View} from 'react-native';
 import {roundTo} from '../../../domain/numbers.js';
 import {makeStyles, useColors} from '../../assets/styles/index.js';
 import IconButton from '../common/IconButton.js';
@@ -44,18 +44,20 @@ function Stepper({
   );
 
   return (
-    <Field {...field} small frame={frame}>
+    <Field {...field} small frame={frame} style={[styles.stepper, field.style]}>
       {stepButton('decrease', mdiMinus, -step, value <= min)}
-      <TextInput
-        selectTextOnFocus
-        value={number.text}
-        onChangeText={number.type}
-        inputMode={number.inputMode}
-        readOnly={props.disabled}
-        placeholderTextColor={colors.muted}
-        {...input}
-        style={styles.input}
-      />
+      <View style={styles.middle}>
+        <TextInput
+          selectTextOnFocus
+          value={number.text}
+          onChangeText={number.type}
+          inputMode={number.inputMode}
+          readOnly={props.disabled}
+          placeholderTextColor={colors.muted}
+          {...input}
+          style={styles.input}
+        />
+      </View>
       {stepButton('increase', mdiPlus, step, value >= max)}
     </Field>
   );
@@ -64,15 +66,14 @@ function Stepper({
 export default bindable(Stepper);
 
 const useStyles = makeStyles(({colors, radius, space, type}) => ({
+  stepper: {minWidth: 104},
   step: {borderRadius: radius.control},
+  middle: {flex: 1, alignItems: 'center', zIndex: 1},
   input: {
     ...type.strong,
-    flex: 1,
-    // Reaches over the buttons' empty edges, so that three fit across a phone.
-    zIndex: 1,
-    marginHorizontal: -space.md,
-    width: 0,
-    minWidth: 36,
+    width: '100%',
+    // With three across a phone, it reaches over the buttons' empty edges.
+    minWidth: 40,
     paddingHorizontal: 0,
     paddingVertical: space.md,
     textAlign: 'center',

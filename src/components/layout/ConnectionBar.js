@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {makeStyles} from '../../assets/styles/index.js';
-import {useServices} from '../../hooks/useServices.js';
 import {
   selectConnection,
   selectLoadFailed,
   storageFailureChanged,
 } from '../../store/connection/slice.js';
+import {retryLoading} from '../../store/connection/watch.js';
 import Button from '../common/Button.js';
 import Icon from '../common/Icon.js';
 import Text from '../common/Text.js';
@@ -30,12 +30,11 @@ function Strip({icon = mdiAlertCircleOutline, message, action}) {
 export default function ConnectionBar({offlineText, onRetry}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const services = useServices();
   const {online, slowCalls, storageFailed} = useSelector(selectConnection);
   const failed = useSelector(selectLoadFailed) || Boolean(onRetry);
   const retry = {
     title: t('common.retry'),
-    onPress: onRetry ?? (() => services.catchUp()),
+    onPress: onRetry ?? (() => dispatch(retryLoading())),
   };
 
   if (storageFailed) {

@@ -80,10 +80,13 @@ export default function Screen({
   const {KeyboardAvoider} = useDevice();
   const {kind, openParams} = usePlacement();
   const page = usePageStyle(width);
-  const inside = useMemo(() => ({kind: 'nested', openParams}), [openParams]);
+  const {title} = headerProps;
+  const inside = useMemo(
+    () => ({kind: 'nested', openParams, title}),
+    [openParams, title],
+  );
   const isMain = kind === 'tab' || kind === 'detail';
   const Frame = kind === 'nested' ? View : KeyboardAvoider;
-  const {title} = headerProps;
 
   useEffect(() => {
     if (title && kind !== 'pane') navigation.setOptions({title});

@@ -6,7 +6,7 @@ import Badge from '../common/Badge.js';
 import Icon from '../common/Icon.js';
 import Text from '../common/Text.js';
 import Touchable from '../common/Touchable.js';
-import InsetsTaken from './InsetsTaken.js';
+import TabScene from './TabScene.js';
 
 const useNoBadge = () => 0;
 
@@ -112,9 +112,7 @@ export function useTabNavigator() {
       headerShown: false,
       tabBarPosition: wide ? 'top' : 'bottom',
     },
-    screenLayout: ({children}) => (
-      <InsetsTaken bottom={!wide}>{children}</InsetsTaken>
-    ),
+    screenLayout: ({children}) => <TabScene>{children}</TabScene>,
   };
 }
 

@@ -2,7 +2,7 @@ import {mdiClose} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {space} from '../../assets/styles/index.js';
-import {useConfirmDiscard} from '../../hooks/useLeaveGuard.js';
+import {useConfirmDiscard} from '../../hooks/useOverlays.js';
 import ButtonRow from '../common/ButtonRow.js';
 import IconButton from '../common/IconButton.js';
 import Text from '../common/Text.js';

@@ -65,13 +65,16 @@ const useStyles = makeStyles(({colors, radius, sizes}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: sizes.dialog,
+    // It lies over the page for seconds, so only its button takes taps.
+    pointerEvents: 'box-none',
     minHeight: sizes.control,
     paddingHorizontal: space.lg,
     backgroundColor: colors.inverse,
     borderRadius: radius.card,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-  message: {flexShrink: 1, maxWidth: sizes.dialog, paddingVertical: space.md},
+  message: {flex: 1, paddingVertical: space.md, pointerEvents: 'none'},
   action: {marginRight: -space.md},
 }));

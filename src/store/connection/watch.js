@@ -1,4 +1,5 @@
 import {setupListeners} from '@reduxjs/toolkit/query';
+import {api} from '../api.js';
 import {checkSession} from '../session/thunks.js';
 import {onlineChanged, selectLoadFailed, selectOnline} from './slice.js';
 
@@ -35,3 +36,10 @@ export const watchConnection = () => (dispatch, getState, services) =>
       clearInterval(timer);
     };
   });
+
+/** The retry bar's action. A call that hangs would block its own retry. */
+export const retryLoading = () => async (dispatch, _, services) => {
+  services.http.abandonSlowLoads();
+  await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  services.catchUp();
+};

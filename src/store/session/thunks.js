@@ -62,12 +62,14 @@ const begin = (user, token) => async (dispatch, getState, services) => {
 };
 
 /**
- * Takes the user's records off the screen and off the device. Their outbox and
- * drafts stay, under their id, for when they next sign in.
+ * Takes the user's records off the screen and off the device. What they may yet
+ * come back for stays, under their id: the outbox, and drafts if they didn't
+ * choose to go.
  */
 export const endSession = (ending) => async (dispatch, _, services) => {
   const {device, storage, session} = services;
   if (!session) return;
+  const {drafts, outbox} = session.context;
   session.stop();
   Object.assign(services, {session: null, http: services.guestHttp});
   dispatch(sessionEnded(ending));
@@ -76,6 +78,9 @@ export const endSession = (ending) => async (dispatch, _, services) => {
     services.persistor.flush(),
     storage.removeAll(ENTRY_PREFIX),
     device.media.clear(),
+    ending.reason !== 'expired' && drafts.clear(),
+    ending.reason === 'deleted' && outbox.clear(),
+    // A sign-out still needs them, to tell the server.
     ending.reason !== 'signedOut' && device.credentials.clear(),
   ]);
 };
@@ -92,6 +97,7 @@ export const signIn =
 
 /** Works offline too: the server is then told at the next contact. */
 export const signOut = () => async (dispatch, _, services) => {
+  if (!services.session) return;
   const {context} = services.session;
   await Promise.all(
     services.background.map((work) =>
@@ -99,7 +105,6 @@ export const signOut = () => async (dispatch, _, services) => {
     ),
   );
   await dispatch(endSession({reason: 'signedOut'}));
-  await context.drafts.clear();
   await dispatch(checkSession());
 };
 
