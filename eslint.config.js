@@ -71,7 +71,7 @@ export default [
     languageOptions: {globals: globals.node},
   },
   {
-    files: ['web/**', 'dev/web/**', 'test/e2e/**', 'bench/**'],
+    files: ['web/**', 'dev/web/**', 'dev/page/**', 'test/e2e/**', 'bench/**'],
     languageOptions: {globals: globals.browser},
   },
   {files: ['test/phone/**'], languageOptions: {globals: globals.jest}},

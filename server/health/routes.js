@@ -1,16 +1,27 @@
-import {sql} from 'kysely';
 import {z} from '../../domain/fields.js';
+import {rulesStalledSince} from '../engagement/runState.js';
 import {Refusal} from '../errors.js';
 import {anyone} from '../policies.js';
 
-async function checkHealth({db, log}) {
+const healthAnswer = z.object({
+  status: z.enum(['ok', 'rules_late']),
+  message: z.string().optional(),
+});
+
+async function checkHealth(services) {
   try {
-    await sql`select 1`.execute(db);
+    const since = await rulesStalledSince(services);
+    // Still a 200: a load balancer would otherwise drop every server at once.
+    return since
+      ? {
+          status: 'rules_late',
+          message: `The follow-up job hasn’t run since ${since}.`,
+        }
+      : {status: 'ok'};
   } catch (err) {
-    log.error({err}, 'The health check failed');
+    services.log.error({err}, 'The health check failed');
     throw new Refusal(503, 'database_down', 'The database can’t be reached.');
   }
-  return {status: 'ok'};
 }
 
 export default async function healthRoutes(app) {
@@ -20,8 +31,8 @@ export default async function healthRoutes(app) {
       config: {access: anyone},
       schema: {
         tags: ['Server'],
-        summary: 'Whether the server can do its work',
-        response: {200: z.object({status: z.string()})},
+        summary: 'Whether the database answers and the follow-up job runs',
+        response: {200: healthAnswer},
       },
     },
     () => checkHealth(app.services),

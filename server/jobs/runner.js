@@ -1,5 +1,6 @@
 import {run, runOnce} from 'graphile-worker';
 import mapValues from 'lodash/mapValues.js';
+import {expectRuns} from '../engagement/runState.js';
 import {workerOptions} from './queue.js';
 import {queuedTasks, scheduledSteps} from './tasks.js';
 
@@ -30,8 +31,10 @@ const withTasks = (services) => ({
 });
 
 /** Works the queue and the quarter hours until `stop()`. */
-export const startJobs = (services) =>
-  run({...withTasks(services), crontab: CRONTAB, concurrency: 3});
+export async function startJobs(services) {
+  await expectRuns(services);
+  return run({...withTasks(services), crontab: CRONTAB, concurrency: 3});
+}
 
 /** Works the queue until nothing in it is due. */
 export const drainJobs = (services) => runOnce(withTasks(services));

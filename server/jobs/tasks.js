@@ -1,3 +1,4 @@
+import {sweepRules} from '../engagement/sweep.js';
 import {sendEmail} from '../mail/send.js';
 import {removeUnusedMedia} from '../media/cleanUp.js';
 import {emailUnread} from '../notifications/emails.js';
@@ -14,6 +15,7 @@ import {publishScheduled} from '../programmes/publishing.js';
  */
 export const scheduledSteps = {
   publishScheduled,
+  sweepRules,
   sendWaitingPushes,
   emailUnread,
   removeUnusedMedia,

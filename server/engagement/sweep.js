@@ -1,0 +1,105 @@
+import groupBy from 'lodash/groupBy.js';
+import {
+  decide,
+  isMeantFor,
+  mayGetMessage,
+} from '../../domain/engagement/decide.js';
+import {prepared} from '../database/prepared.js';
+import {inTransaction} from '../database/transaction.js';
+import {addSchedules, selectClients, selectRules} from './facts.js';
+import {noteRun} from './runState.js';
+import {sendAll} from './sending.js';
+
+const BATCH_SIZE = 1000;
+const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
+
+const findEnabledRules = selectRules('r.enabled');
+const findClients = selectClients('select * from clients where id = any($2)');
+const findNextIds = prepared(`
+  select id from clients where id > $1 and status = 'active' order by id limit ${BATCH_SIZE}`);
+
+// Runs that overlap take turns, so each reads what the other has sent. The lock
+// ends with the transaction, also when its process dies.
+const takeTurn = prepared(
+  `select pg_advisory_xact_lock(hashtext('stepwell_sweep'))`,
+);
+
+const markRules = prepared(
+  'update rules set last_run_at = $2 where id = any($1)',
+);
+
+const sweepBatch = (outer, {rulesByPro, now}, clientIds) =>
+  inTransaction(outer, async (services) => {
+    const {db} = services;
+    await takeTurn(db);
+    const likely = (await findClients(db, now, clientIds))
+      .map((client) => ({
+        client,
+        rules: (client.proIds ?? [])
+          .flatMap((proId) => rulesByPro[proId] ?? [])
+          .filter((rule) => isMeantFor(rule, client)),
+      }))
+      .filter(({client, rules}) => mayGetMessage(rules, client, now));
+    if (likely.length === 0) return;
+    const messages = (await addSchedules(db, likely, now)).flatMap(
+      ({client, rules}) =>
+        decide(rules, client, now).map((message) => ({...message, client})),
+    );
+    if (messages.length > 0) await sendAll(services, messages, now);
+  });
+
+/** Halves a batch that fails until only the clients at fault are left, and returns their ids. */
+async function sweepAround(services, run, clientIds) {
+  try {
+    await sweepBatch(services, run, clientIds);
+    return [];
+  } catch (err) {
+    // With the database gone no client is at fault, and this ends the run.
+    await services.pool.query('select 1');
+    if (clientIds.length === 1) {
+      services.log.error(
+        {err, clientId: clientIds[0]},
+        'The rules failed for one client',
+      );
+      return clientIds;
+    }
+    const half = Math.ceil(clientIds.length / 2);
+    return [
+      ...(await sweepAround(services, run, clientIds.slice(0, half))),
+      ...(await sweepAround(services, run, clientIds.slice(half))),
+    ];
+  }
+}
+
+const findPros = prepared(
+  'select distinct pro_id from care_team where client_id = any($1)',
+);
+
+/** Runs every rule for every active client, a batch at a time. */
+export async function sweepRules(services) {
+  const {db, clock} = services;
+  const now = clock.now();
+  const rules = await findEnabledRules(db);
+  const run = {now, rulesByPro: groupBy(rules, 'proId')};
+
+  const failedIds = [];
+  let batch = rules.length > 0 ? await findNextIds(db, BEFORE_EVERY_ID) : [];
+  while (batch.length > 0) {
+    const ids = batch.map(({id}) => id);
+    failedIds.push(...(await sweepAround(services, run, ids)));
+    batch = await findNextIds(db, ids.at(-1));
+  }
+
+  // A rule that missed a client hasn't had its run, so the next one catches up.
+  const behind = new Set(
+    (await findPros(db, failedIds)).map(({proId}) => proId),
+  );
+  const doneIds = rules
+    .filter(({proId}) => !behind.has(proId))
+    .map(({id}) => id);
+  await inTransaction(services, async ({db: transaction}) => {
+    await takeTurn(transaction);
+    await markRules(transaction, doneIds, now);
+    await noteRun(transaction, now);
+  });
+}
