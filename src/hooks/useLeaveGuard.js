@@ -1,5 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useCallback, useEffect, useRef} from 'react';
+import {useDevice} from './useDevice.js';
 import {useConfirmDiscard} from './useOverlays.js';
 
 /**
@@ -9,11 +10,13 @@ import {useConfirmDiscard} from './useOverlays.js';
 export function useLeaveGuard(unsaved, {onDiscard, ...question} = {}) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
+  const {warnBeforeClosing} = useDevice();
   const allowed = useRef(false);
 
   useEffect(() => {
     allowed.current = false;
-  }, [unsaved]);
+    return unsaved ? warnBeforeClosing() : undefined;
+  }, [unsaved, warnBeforeClosing]);
 
   usePreventRemove(unsaved, async ({data}) => {
     if (!allowed.current) {

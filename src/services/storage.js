@@ -1,4 +1,3 @@
-import uniqueId from 'lodash/uniqueId.js';
 import {createTurns} from './turns.js';
 
 // Android can't read back a value of about 2 MB. A piece stays well below
@@ -25,21 +24,28 @@ export function createStorage(strings) {
     return texts.every(Boolean) ? JSON.parse(texts.join('')).value : undefined;
   }
 
-  async function writePieces(key, text) {
+  async function writeInPieces(key, text) {
+    // Fresh keys each time, so the earlier value stays whole until the last step.
     const prefix = piecesPrefix(key) + Math.random().toString(36).slice(2);
     const pieces = [];
-    for (const piece of text.match(PIECE)) {
-      pieces.push(uniqueId(prefix));
-      await strings.setItem(pieces.at(-1), piece);
+    try {
+      for (const piece of text.match(PIECE)) {
+        pieces.push(`${prefix}/${pieces.length}`);
+        await strings.setItem(pieces.at(-1), piece);
+      }
+      await strings.setItem(key, JSON.stringify({pieces}));
+    } catch (error) {
+      await removeKeys(pieces);
+      throw error;
     }
     return pieces;
   }
 
   async function write(key, value) {
     const text = JSON.stringify({value});
-    const pieces =
-      text.length > PIECE_LENGTH ? await writePieces(key, text) : [];
-    await strings.setItem(key, pieces.length ? JSON.stringify({pieces}) : text);
+    let pieces = [];
+    if (text.length > PIECE_LENGTH) pieces = await writeInPieces(key, text);
+    else await strings.setItem(key, text);
     const stored = await keysFrom(piecesPrefix(key));
     await removeKeys(stored.filter((piece) => !pieces.includes(piece)));
   }

@@ -98,6 +98,7 @@ export default {
   crash: {
     title: 'Something went wrong',
     message: 'This screen couldn’t be shown. What you saved is safe.',
+    reload: 'Reload Stepwell',
     back: 'Go back',
   },
   leave: {

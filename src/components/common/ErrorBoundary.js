@@ -1,11 +1,13 @@
 import {mdiAlertCircleOutline} from '@mdi/js';
 import {Component} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDevice} from '../../hooks/useDevice.js';
 import Button from './Button.js';
 import EmptyState from './EmptyState.js';
 
 function Crash({onRetry, onBack}) {
   const {t} = useTranslation();
+  const {reload} = useDevice();
   return (
     <EmptyState
       icon={mdiAlertCircleOutline}
@@ -14,6 +16,13 @@ function Crash({onRetry, onBack}) {
       message={t('common.crash.message')}
       action={{title: t('common.tryAgain'), onPress: onRetry}}
     >
+      {reload && (
+        <Button
+          variant="outline"
+          title={t('common.crash.reload')}
+          onPress={reload}
+        />
+      )}
       {onBack && (
         <Button
           variant="clear"
