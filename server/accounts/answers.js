@@ -23,5 +23,15 @@ export const signInAnswer = z.object({
 
 export const newAddressAnswer = z.object({
   signupToken: z.string(),
+  invited: z.boolean().describe('Whether a live invite names this address'),
   mayBePro: z.boolean(),
 });
+
+export const passkeyAnswer = z.object({
+  id: z.string(),
+  deviceName: z.string(),
+  createdAt: z.string(),
+  lastUsedAt: z.string().nullable(),
+});
+
+export const sessionAnswer = passkeyAnswer.extend({current: z.boolean()});

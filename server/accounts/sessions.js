@@ -3,7 +3,6 @@ import {IDLE_LIMITS} from '../../domain/accounts/rules.js';
 import {DAY, HOUR, timeBetween} from '../../domain/dates.js';
 import {prepared} from '../database/prepared.js';
 import {Refusal} from '../errors.js';
-import {announceTo} from '../live/announce.js';
 import {deletionNotice} from '../privacy/notices.js';
 
 export const SESSION_COOKIE = 'stepwell_session';
@@ -45,21 +44,13 @@ export async function startSession({db, clock}, userId, deviceName = '') {
   return token;
 }
 
-/** Ends the sessions that match a Kysely `where`, and has their sockets closed. */
-export async function endSessions(services, ...where) {
-  const ended = await services.db
+/** Ends the sessions that match a Kysely `where`. A trigger closes their sockets. */
+export const endSessions = ({db}, ...where) =>
+  db
     .deleteFrom('sessions')
     .where(...where)
-    .returning(['id', 'userId', 'tokenHash'])
+    .returning('tokenHash')
     .execute();
-  for (const {id, userId} of ended) {
-    await announceTo(services, [userId], {
-      type: 'session.ended',
-      sessionIds: [id],
-    });
-  }
-  return ended;
-}
 
 const findUserByToken = prepared(`
   select u.id, u.email, u.name, u.role, u.tz, u.units, u.team_id,

@@ -2,6 +2,7 @@ import {mayBePro} from '../../domain/accounts/rules.js';
 import {addTime, HOUR} from '../../domain/dates.js';
 import {inTransaction} from '../database/transaction.js';
 import {invalid, Refusal} from '../errors.js';
+import {findLiveInvitesTo} from '../invites/queries.js';
 import {hashOf, newToken} from './sessions.js';
 import {createUser} from './users.js';
 
@@ -15,7 +16,8 @@ const isLive = (clock, token) => (row) =>
   row('tokenHash', '=', hashOf(token)).and('expiresAt', '>', clock.now());
 
 /** For a proven address with no account: the token that lets it make one. */
-export async function startSignup({db, clock, settings}, email) {
+export async function startSignup(services, email) {
+  const {db, clock, settings} = services;
   const signupToken = newToken();
   await db
     .insertInto('signups')
@@ -27,6 +29,7 @@ export async function startSignup({db, clock, settings}, email) {
     .execute();
   return {
     signupToken,
+    invited: (await findLiveInvitesTo(services, email)).length > 0,
     mayBePro: mayBePro(email, settings.proEmailDomains),
   };
 }

@@ -1,4 +1,5 @@
 import {sweepRules} from '../engagement/sweep.js';
+import {forgetExpired} from '../accounts/expiry.js';
 import {sendEmail} from '../mail/send.js';
 import {removeUnusedMedia} from '../media/cleanUp.js';
 import {emailUnread} from '../notifications/emails.js';
@@ -19,6 +20,7 @@ export const scheduledSteps = {
   sendWaitingPushes,
   emailUnread,
   removeUnusedMedia,
+  forgetExpired,
 };
 
 /** What `enqueue` can name. Each takes the services and its payload. */

@@ -6,6 +6,7 @@ import {
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useColors} from '../assets/styles/index.js';
+import AccountOffers from '../components/AccountOffers/index.js';
 import {useDevice} from '../hooks/index.js';
 import {openTab} from './Frame.js';
 import RootStack from './RootStack.js';
@@ -92,6 +93,7 @@ export default function Navigator({user, bookmark}) {
       onUnhandledAction={onUnhandledAction}
     >
       <RootStack siteMap={siteMap} />
+      {user && <AccountOffers user={user} />}
     </NavigationContainer>
   );
 }

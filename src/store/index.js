@@ -2,6 +2,7 @@ import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import {createHttp} from '../services/http.js';
 import {createStorage} from '../services/storage.js';
+import {accountsSlice} from './accounts/slice.js';
 import {api} from './api.js';
 import {connectionSlice, storageFailureChanged} from './connection/slice.js';
 import {watchConnection} from './connection/watch.js';
@@ -41,6 +42,11 @@ export async function openStore(device, background) {
         session: persisted(sessionSlice, {
           storage: {getItem: storage.read, setItem: storage.write},
           blacklist: ['ending'],
+          writeFailHandler: onStorageError,
+        }),
+        accounts: persisted(accountsSlice, {
+          storage: {getItem: storage.read, setItem: storage.write},
+          blacklist: ['problem', 'offerPasskey'],
           writeFailHandler: onStorageError,
         }),
         saved: persisted(savedSlice, {

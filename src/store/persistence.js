@@ -5,6 +5,7 @@ import {createMigrate, persistReducer} from 'redux-persist';
  * this one's. A release that changes a stored shape adds the next number.
  */
 const migrations = {
+  accounts: {1: (state) => state},
   session: {1: (state) => state},
   saved: {1: (state) => state},
 };

@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Avatar, Card, ListRow, Text} from '../../../components/index.js';
+import {useFormat} from '../../../hooks/index.js';
+
+export default function ProfileCard({user}) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const format = useFormat();
+  const clinic = [user.clinicName, user.clinicPhone].filter(Boolean);
+  const subtitle =
+    user.role === 'pro'
+      ? clinic.join('\n') || t('accounts.profile.addClinic')
+      : t('accounts.profile.joined', {
+          date: format.date(user.createdAt, 'full'),
+        });
+
+  return (
+    <Card list>
+      <ListRow
+        left={<Avatar name={user.name} size={56} />}
+        title={user.name}
+        subtitle={subtitle}
+        right={
+          <Text variant="label" tone="link">
+            {t('common.edit')}
+          </Text>
+        }
+        chevron={false}
+        onPress={() => navigate('Profile')}
+      />
+    </Card>
+  );
+}
