@@ -7,7 +7,7 @@ export {useLeaveGuard} from './useLeaveGuard.js';
 export {useNow} from './useNow.js';
 export {useOnline} from './useOnline.js';
 export {useOutbox} from './useOutbox.js';
-export {useConfirm, useToast} from './useOverlays.js';
+export {useConfirm, useConfirmDiscard, useToast} from './useOverlays.js';
 export {useBottomInset, useOpenParams} from './usePlacement.js';
 export {useReducedMotion} from './useReducedMotion.js';
 export {useServices} from './useServices.js';

@@ -3,6 +3,7 @@ import {Children, Fragment} from 'react';
 import {View} from 'react-native';
 import {makeStyles} from '../../assets/styles/index.js';
 import Text from './Text.js';
+import Titles from './Titles.js';
 import Touchable from './Touchable.js';
 
 const divided = (children) =>
@@ -35,16 +36,12 @@ export default function Card({
       <View style={!list && styles.padded}>
         {Boolean(title) && (
           <View style={[styles.head, list && styles.listHead]}>
-            <View style={styles.titles}>
-              <Text variant="strong" heading={2}>
-                {title}
-              </Text>
-              {Boolean(subtitle) && (
-                <Text variant="small" tone="muted">
-                  {subtitle}
-                </Text>
-              )}
-            </View>
+            <Titles
+              variant="strong"
+              heading={2}
+              title={title}
+              subtitle={subtitle}
+            />
             {right && <View>{right}</View>}
           </View>
         )}
@@ -76,7 +73,6 @@ const useStyles = makeStyles(({colors, radius, sizes, space}) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  titles: {flex: 1},
   footer: {
     paddingHorizontal: sizes.cardPadding,
     paddingVertical: space.sm,

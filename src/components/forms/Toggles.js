@@ -7,7 +7,7 @@ import {
 import {View} from 'react-native';
 import {makeStyles} from '../../assets/styles/index.js';
 import Icon from '../common/Icon.js';
-import Text from '../common/Text.js';
+import Titles from '../common/Titles.js';
 import Touchable from '../common/Touchable.js';
 import {bindable} from './bindable.js';
 import Field from './Field.js';
@@ -38,20 +38,6 @@ function Track({on}) {
   );
 }
 
-function Labels({label, hint, variant}) {
-  const styles = useStyles();
-  return (
-    <View style={styles.labels}>
-      <Text variant={variant}>{label}</Text>
-      {Boolean(hint) && (
-        <Text variant="small" tone="muted">
-          {hint}
-        </Text>
-      )}
-    </View>
-  );
-}
-
 /** The switch alone: its `label` is only spoken. */
 export const Switch = bindable(function Switch(props) {
   const styles = useStyles();
@@ -72,7 +58,7 @@ export const SwitchRow = bindable(function SwitchRow({hint, padded, ...props}) {
       {...props}
       style={[styles.row, padded ? styles.padded : styles.bare]}
     >
-      <Labels label={props.label} hint={hint} variant="strong" />
+      <Titles title={props.label} subtitle={hint} variant="strong" />
       <Track on={props.value} />
     </Toggle>
   );
@@ -98,7 +84,7 @@ export const Checkbox = bindable(function Checkbox({
         path={BOXES[role][props.value ? 1 : 0]}
         tone={props.value ? 'accent' : 'muted'}
       />
-      <Labels label={props.label} hint={hint} />
+      <Titles title={props.label} subtitle={hint} />
       {right && <View>{right}</View>}
     </Toggle>
   );
@@ -123,7 +109,6 @@ const useStyles = makeStyles(({colors, radius, sizes, space}) => ({
     borderRadius: radius.control,
   },
   padded: {paddingHorizontal: sizes.cardPadding, paddingVertical: space.md},
-  labels: {flex: 1},
   track: {
     width: 46,
     padding: 3,

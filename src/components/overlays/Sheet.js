@@ -5,7 +5,7 @@ import {space} from '../../assets/styles/index.js';
 import {useConfirmDiscard} from '../../hooks/useOverlays.js';
 import ButtonRow from '../common/ButtonRow.js';
 import IconButton from '../common/IconButton.js';
-import Text from '../common/Text.js';
+import Titles from '../common/Titles.js';
 import Layer from './Layer.js';
 import {OverlayHost} from './OverlayProvider.js';
 import Panel from './Panel.js';
@@ -39,16 +39,12 @@ export default function Sheet({
     <Layer dim label={title} onClose={close}>
       <Panel width={width} tall={!scroll}>
         <View style={styles.head}>
-          <View style={styles.fill}>
-            <Text variant="heading" heading={2}>
-              {title}
-            </Text>
-            {Boolean(subtitle) && (
-              <Text variant="small" tone="muted">
-                {subtitle}
-              </Text>
-            )}
-          </View>
+          <Titles
+            variant="heading"
+            heading={2}
+            title={title}
+            subtitle={subtitle}
+          />
           <IconButton
             icon={mdiClose}
             tone="muted"

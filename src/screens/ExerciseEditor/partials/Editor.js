@@ -14,8 +14,12 @@ import {
   Notice,
   Screen,
 } from '../../../components/index.js';
-import {useConfirm, useLeaveGuard, useToast} from '../../../hooks/index.js';
-import {useConfirmDiscard} from '../../../hooks/useLeaveGuard.js';
+import {
+  useConfirmDiscard,
+  useConfirm,
+  useLeaveGuard,
+  useToast,
+} from '../../../hooks/index.js';
 import {useDeleteExerciseMutation} from '../../../store/exercises/api.js';
 import Usage from './Usage.js';
 import {useDuplicate} from './useDuplicate.js';
