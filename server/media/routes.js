@@ -1,4 +1,4 @@
-import {access} from 'node:fs/promises';
+import {realpath} from 'node:fs/promises';
 import path from 'node:path';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
@@ -7,8 +7,7 @@ import {mediaTypeOf} from '../../domain/media/urls.js';
 import {starterPicture} from '../exercises/starter/pictures.js';
 import {signedIn} from '../policies.js';
 import {requireVisibleMedia} from './access.js';
-import {fileOf} from './folder.js';
-import {folderFailed} from './refusals.js';
+import {withStoredFile} from './folder.js';
 import {saveUpload} from './uploads.js';
 
 const tags = ['Media'];
@@ -21,7 +20,7 @@ export default async function mediaRoutes(app) {
   });
   await app.register(staticFiles, {serve: false, cacheControl: false});
 
-  async function sendMedia({user, params, query, log}, reply) {
+  async function sendMedia({user, params, query}, reply) {
     const url = `/media/${params.name}`;
     const drawing = await starterPicture(url, query.size);
     if (drawing) {
@@ -31,15 +30,8 @@ export default async function mediaRoutes(app) {
         .send(drawing);
     }
     await requireVisibleMedia(services, user, url);
-    const file = fileOf(
-      services,
-      url,
-      mediaTypeOf(url) === 'image' ? query.size : 'full',
-    );
-    await access(file).catch((err) => {
-      log.error({err}, 'A file is missing from MEDIA_DIR');
-      throw folderFailed();
-    });
+    const size = mediaTypeOf(url) === 'image' ? query.size : 'full';
+    const file = await withStoredFile(services, url, size, realpath);
     // No browser keeps a copy that would outlast a sign-out or a place on the care team.
     return reply
       .header('cache-control', 'private, no-store')

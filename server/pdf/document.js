@@ -41,7 +41,9 @@ export class Pdf extends PDFDocument {
     this.#drawMark();
     const width = PAGE.width - 110;
     this.put(title, {y: PAGE.top, size: 24, bold: true, width});
-    this.put(subtitle, {size: 15, colour: COLOURS.muted, width});
+    for (const line of [subtitle].flat()) {
+      this.put(line, {size: 15, colour: COLOURS.muted, width});
+    }
     this.rule(this.y + 10, COLOURS.primary, 2);
     this.y += 24;
   }
@@ -65,6 +67,12 @@ export class Pdf extends PDFDocument {
       ...style,
     });
     return this.heightOfString(text, options);
+  }
+
+  /** The width of a text on one line. */
+  widthOf(content, style = {}) {
+    const {text, options} = this.#prepare(content, style);
+    return this.widthOfString(text, options);
   }
 
   /** Starts a new page unless this one has `height` points left, and says whether it did. */

@@ -1,5 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {openSync} from 'fontkit';
+import maxBy from 'lodash/maxBy.js';
 import memoize from 'lodash/memoize.js';
 
 // Inter is the app's own face. DejaVu adds Arabic, Hebrew, Armenian and more.
@@ -35,7 +36,12 @@ export function typeset(content, weight) {
   ];
   const faces = FACES[weight];
   const face = faces.find((file) => characters.every(canPrint(open(file))));
-  const font = open(face ?? faces.at(-1));
+  const font = face
+    ? open(face)
+    : maxBy(
+        faces.map(open),
+        (each) => characters.filter(canPrint(each)).length,
+      );
   const printable = canPrint(font);
   return {
     font,
