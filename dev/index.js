@@ -31,6 +31,8 @@ await runServer(async () => {
     MAIL_FROM: 'Stepwell <hello@stepwell.example>',
     MEDIA_DIR: path.join(import.meta.dirname, '../.data/media'),
     LOG_LEVEL: 'warn',
+    // Vite serves each source file as a request of its own.
+    REQUESTS_PER_MINUTE: '1000000',
     ...process.env,
   });
   await ensureDatabase(settings.databaseUrl);

@@ -41,6 +41,7 @@
         <section>
           <h2>Clock</h2>
           <p id="now" class="now"></p>
+          <p>Moving it here also runs the 15-minute job once.</p>
           <div class="buttons">
             <button data-minutes="15">+15 min</button>
             <button data-minutes="60">+1 hour</button>

@@ -105,7 +105,10 @@ async function refresh() {
   show('logins', logins.items, loginButton);
 }
 
-const moveClock = (time) => call('clock', {now: new Date(time).toISOString()});
+async function moveClock(time) {
+  await call('clock', {now: new Date(time).toISOString()});
+  await call('jobs/run', {});
+}
 
 for (const button of document.querySelectorAll('[data-minutes]')) {
   button.onclick = action(async () => {

@@ -9,6 +9,7 @@
 //   publishedAt    when the last publication was made
 //   hasNextPhase   whether a programme waits for its start date
 //   awaitingReplySince, lastClientMessageAt, lastProMessageAt
+//   lastCheckInAt, previousCheckInAt   the last two check-ins that rules sent
 //   dismissed      by type, the occasion that was last dismissed
 //
 // A reason's `occasion` changes when there is news, which undoes a dismissal.
@@ -31,6 +32,9 @@ const NOTICE_DAYS = 7;
 export const TREND_LOGS = 3;
 
 const isAfter = (instant, other) => instant != null && instant > other;
+
+export const lastActivityOf = ({lastLogs, soreReport, lastClientMessageAt}) =>
+  latestOf(lastLogs[0]?.completedAt, soreReport?.at, lastClientMessageAt);
 
 function tooSore({soreReport, lastProMessageAt}) {
   if (!soreReport || isAfter(lastProMessageAt, soreReport.at)) return null;
@@ -97,6 +101,14 @@ function unanswered({awaitingReplySince, lastClientMessageAt, dismissed, now}) {
     : null;
 }
 
+function checkInsUnanswered(facts) {
+  const {lastCheckInAt: at, previousCheckInAt, lastProMessageAt} = facts;
+  if (!previousCheckInAt || isAfter(lastProMessageAt, at)) return null;
+  return isAfter(lastActivityOf(facts), previousCheckInAt)
+    ? null
+    : {occasion: at, at};
+}
+
 function programmeEnding({publications, hasNextPhase, today}) {
   if (publications.length === 0 || hasNextPhase) return null;
   const date = lastDayOf(publications.at(-1));
@@ -119,6 +131,7 @@ const REASONS = [
   {type: 'dose_rising', find: doseRising, aboutTraining: true},
   {type: 'pain_rising', find: painRising},
   {type: 'unanswered', find: unanswered},
+  {type: 'check_ins_unanswered', find: checkInsUnanswered, aboutTraining: true},
   {type: 'missed_days', find: missedDays, aboutTraining: true},
   {type: 'programme_ending', find: programmeEnding, aboutTraining: true},
   {type: 'no_programme', find: noProgramme, aboutTraining: true},

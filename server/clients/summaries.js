@@ -1,8 +1,12 @@
 // A client as the list shows them: one query fetches the facts for any number
 // of clients, and the domain's rules turn each row into a summary.
-import {attentionReasons, TREND_LOGS} from '../../domain/clients/attention.js';
+import {
+  attentionReasons,
+  lastActivityOf,
+  TREND_LOGS,
+} from '../../domain/clients/attention.js';
 import {openPause} from '../../domain/clients/pause.js';
-import {addDays, dateIn, latestOf} from '../../domain/dates.js';
+import {addDays, dateIn} from '../../domain/dates.js';
 import {adherenceOf, daysOf, recentSince} from '../../domain/schedule.js';
 import {prepared} from '../database/prepared.js';
 import {unreadCount} from '../messages/unread.js';
@@ -15,6 +19,8 @@ const factsOf = (clients, role = 'pro') =>
   select c.id, c.user_id, c.name, c.email, c.tz, c.status, c.stage, c.goals,
     c.condition_tags, c.dismissed, c.outcome, c.archived_at, c.deletion_requested_at,
     iso(c.created_at) as created_at, iso(c.joined_at) as joined_at,
+    iso(c.last_check_in_at) as last_check_in_at,
+    iso(c.previous_check_in_at) as previous_check_in_at,
     array(select pro_id::text from care_team where client_id = c.id) as care_team_pro_ids,
     t.id as thread_id, ${unreadCount('t', '$1', role)} as unread_count,
     iso(t.awaiting_reply_since) as awaiting_reply_since,
@@ -81,11 +87,7 @@ function summaryOf(facts, now) {
     pause: openPause(facts.breaks, today),
     adherence: adherenceOf(days),
     dueToday: days.at(-1).due.some(({log}) => !log),
-    lastActivityAt: latestOf(
-      facts.lastLogs[0]?.completedAt,
-      facts.soreReport?.at,
-      facts.lastClientMessageAt,
-    ),
+    lastActivityAt: lastActivityOf(facts),
     unreadCount: facts.unreadCount,
     painFlag: facts.openFlag !== null,
     attention: attentionReasons(Object.assign(facts, {now, today})),

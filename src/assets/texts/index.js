@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import accounts from './accounts.js';
+import clientChecklist from './clientChecklist.js';
 import clients from './clients.js';
 import common from './common.js';
 import device from './device.js';
@@ -25,6 +26,7 @@ import today from './today.js';
 // A text's key starts with its file's name: t('common.save').
 const translation = {
   accounts,
+  clientChecklist,
   clients,
   common,
   device,

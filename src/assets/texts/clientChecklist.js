@@ -1,0 +1,6 @@
+export default {
+  search: 'Search clients',
+  all: 'All {{count}} shown',
+  noMatch: 'No clients match',
+  none: 'No clients yet',
+};
