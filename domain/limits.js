@@ -13,6 +13,7 @@ export const LIMITS = {
   weeks: 52,
   sets: 20,
   importRows: 2000,
+  importBytes: 5 * MB,
 };
 
 export const sizeText = (bytes) =>

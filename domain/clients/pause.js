@@ -29,15 +29,15 @@ export const openPause = (breaks, today) =>
     ({kind, to, endedAt}) => kind === 'pause' && !endedAt && to >= today,
   ) ?? null;
 
-/**
- * How many weeks a programme must wait so that the client skips none of it.
- * None for a pause of under a week, or one that the client is already back from.
- */
+/** Not for under a week, nor for a pause that the client is already back from. */
+export const mayDelay = (pause, today) =>
+  lengthOf(pause) >= 7 && addDays(pause.to, 1) >= today;
+
+/** How many weeks a programme must wait so that the client skips none of it. */
 export function weeksLost(programme, pause, today) {
   const from = latestOf(pause.from, programme.startDate);
   const interrupts = from <= pause.to && from <= lastDayOf(programme);
-  if (!interrupts || lengthOf(pause) < 7 || addDays(pause.to, 1) < today)
-    return 0;
+  if (!interrupts || !mayDelay(pause, today)) return 0;
   return Math.ceil(lengthOf({from, to: pause.to}) / 7);
 }
 

@@ -40,6 +40,8 @@ export const profileSchema = z.object({
   conditionTags: z.array(conditionSchema).max(MOST_CONDITIONS),
 });
 
+export const OWN_ADDRESS = 'This is your own address. Enter your client’s.';
+
 export const inviteSchema = z.object({name: personName, email});
 
 export const archiveSchema = z.object({

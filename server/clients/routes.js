@@ -87,7 +87,9 @@ export default async function clientRoutes(app) {
         params: byId,
         body: z.object({
           type: z.enum(DISMISSIBLE_TYPES),
-          occasion: requiredText(80),
+          occasion: requiredText(80)
+            .nullable()
+            .describe('Null takes the dismissal back'),
         }),
         response: noContent,
       },

@@ -4,6 +4,7 @@ import {firstNameOf} from '../../domain/names.js';
 import {hashOf, newToken} from '../accounts/sessions.js';
 import {findUserByEmail} from '../accounts/users.js';
 import {conflict} from '../errors.js';
+import {enqueue} from '../jobs/queue.js';
 import {announceChange} from '../live/announce.js';
 import {sendNow} from '../mail/send.js';
 import {rateLimit} from '../rateLimits.js';
@@ -84,7 +85,17 @@ export async function emailInvite(services, pro, clientId, email) {
   return findInviteOf(services, clientId);
 }
 
-/** The queued task for an import. An invite that was voided meanwhile isn't sent. */
+export async function queueInviteEmails(services, clientIds) {
+  const invites = await services.db
+    .selectFrom('invites')
+    .select('code')
+    .where('clientId', 'in', clientIds)
+    .execute();
+  for (const invite of invites)
+    await enqueue(services, 'emailQueuedInvite', invite);
+}
+
+/** The queued task. An invite that was voided meanwhile isn't sent. */
 export async function emailQueuedInvite(services, {code}) {
   const invite = await findLiveInvite(services, {code});
   if (invite && !invite.emailedAt) await send(services, invite);

@@ -5,7 +5,7 @@ import {
   CODE_LENGTH,
   INVITE_DAYS,
 } from '../../domain/clients/invites.js';
-import {DETACHED} from '../../domain/clients/schema.js';
+import {DETACHED, OWN_ADDRESS} from '../../domain/clients/schema.js';
 import {addTime, DAY} from '../../domain/dates.js';
 import {fold} from '../../domain/search.js';
 import {changeRecord, createClients, updateClient} from '../clients/records.js';
@@ -14,8 +14,6 @@ import {conflict, invalid} from '../errors.js';
 import {announceChange} from '../live/announce.js';
 import {recordAccess} from '../plugins/accessHistory.js';
 import {findInviteOf, voidInvite} from './queries.js';
-
-export const OWN_ADDRESS = 'This is your own address. Enter your client’s.';
 
 const WHERE_THEY_ARE = {
   active: 'is already your client',

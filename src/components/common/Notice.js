@@ -19,13 +19,17 @@ const ICONS = {
   bad: mdiAlertCircleOutline,
 };
 
-/** A tinted note; a neutral one is a white card. `action` is a Button's props. */
+/**
+ * A tinted note; a neutral one is a white card. `action` is a Button's props,
+ * and `control` an IconButton for its far end.
+ */
 export default function Notice({
   tone = 'info',
   icon = ICONS[tone],
   title,
   message,
   action,
+  control,
   style,
   children,
   ...props
@@ -74,6 +78,7 @@ export default function Notice({
             />
           )}
         </View>
+        {control && <View style={styles.control}>{control}</View>}
       </GroundContext>
     </View>
   );
@@ -101,5 +106,10 @@ const useStyles = makeStyles(({colors, radius, sizes, space}) => ({
   },
   texts: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
   more: {gap: space.sm, marginTop: space.sm},
+  control: {
+    marginVertical: -space.sm,
+    marginLeft: -space.xs,
+    marginRight: -space.md,
+  },
   action: {marginHorizontal: -space.md, marginVertical: -space.xs},
 }));

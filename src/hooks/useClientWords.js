@@ -1,0 +1,63 @@
+import {
+  mdiBandage,
+  mdiCalendarPlusOutline,
+  mdiCalendarRemoveOutline,
+  mdiClockOutline,
+  mdiFlag,
+  mdiMessageAlertOutline,
+  mdiStairsUp,
+  mdiTrendingUp,
+} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import {dateIn, daysBetween} from '../../domain/dates.js';
+import {firstNameOf} from '../../domain/names.js';
+import {useFormat} from './useFormat.js';
+import {useToday} from './useToday.js';
+
+const REASON_LOOKS = {
+  pain_flag: {tone: 'bad', icon: mdiFlag},
+  too_sore: {tone: 'bad', icon: mdiBandage},
+  dose_rising: {tone: 'warning', icon: mdiStairsUp},
+  pain_rising: {tone: 'warning', icon: mdiTrendingUp},
+  unanswered: {tone: 'warning', icon: mdiMessageAlertOutline},
+  missed_days: {tone: 'warning', icon: mdiCalendarRemoveOutline},
+  programme_ending: {tone: 'info', icon: mdiClockOutline},
+  no_programme: {tone: 'info', icon: mdiCalendarPlusOutline},
+};
+
+const NEAR_DAYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
+
+/** What the list and the record both say about a client, in the client's zone. */
+export function useClientWords({name, tz, adherence}) {
+  const {t} = useTranslation();
+  const format = useFormat(tz);
+  const today = useToday(tz);
+
+  // Inside a sentence "today" has no capital, and "Monday" keeps its own.
+  function dayInSentence(date) {
+    const near = NEAR_DAYS[daysBetween(today, date)];
+    return near ? t(`clients.attention.${near}`) : format.day(date);
+  }
+
+  /** An attention reason's tone and icon, and `say(part)` for each of its texts. */
+  function reason({type, at, date = at && dateIn(at, tz), ...details}) {
+    const values = {
+      ...details,
+      firstName: firstNameOf(name),
+      day: date && dayInSentence(date),
+      moment: at && format.dayTime(at),
+    };
+    return {
+      ...REASON_LOOKS[type],
+      say: (part) => t(`clients.attention.${type}.${part}`, values),
+    };
+  }
+
+  return {
+    reason,
+    adherence:
+      adherence === null
+        ? t('clients.nothingDue')
+        : t('clients.adherence', {percent: format.percent(adherence)}),
+  };
+}

@@ -1,0 +1,37 @@
+import {mdiCalendarCheckOutline} from '@mdi/js';
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {useTabNavigator} from '../../../components/index.js';
+import Overview from './Overview.js';
+
+const Tabs = createBottomTabNavigator();
+
+const TABS = [
+  {
+    name: 'ClientOverview',
+    icon: mdiCalendarCheckOutline,
+    render: (client) => <Overview client={client} />,
+  },
+];
+
+export default function RecordTabs({client}) {
+  const {t} = useTranslation();
+  return (
+    <Tabs.Navigator {...useTabNavigator()} backBehavior="none">
+      {TABS.map(({name, icon, badge, render}) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: client.name,
+            tabBarLabel: t(`clients.tabs.${name}`),
+            tabBarBadge: badge?.(client),
+            icon,
+          }}
+        >
+          {() => render(client)}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
