@@ -13,8 +13,14 @@ import sameOrigin from './plugins/sameOrigin.js';
 import schemas from './plugins/schemas.js';
 import sockets from './plugins/sockets.js';
 
-/** Builds the API from the services it is handed, without listening. */
-export async function buildApp(services, fastifyOptions) {
+/**
+ * Builds the API from the services it is handed, without listening. `guards`
+ * are the entry's own plugins, which see each request before it can be refused.
+ */
+export async function buildApp(
+  services,
+  {guards = [], ...fastifyOptions} = {},
+) {
   const app = Fastify({
     loggerInstance: services.log,
     logController: new LogController({disableRequestLogging: true}),
@@ -29,6 +35,7 @@ export async function buildApp(services, fastifyOptions) {
     schemas,
     errors,
     privateAnswers,
+    ...guards,
     requestLimit,
     sameOrigin,
     cookie,

@@ -15,6 +15,11 @@ export async function listen(app, {port, host}) {
         `This user may not listen on port ${port}: set PORT to 1024 or higher.`,
       );
     }
+    if (['EADDRNOTAVAIL', 'EAFNOSUPPORT'].includes(error.code)) {
+      throw new StartError(
+        `This machine has no address ${host}: correct HOST, or leave it unset.`,
+      );
+    }
     throw error;
   }
 }

@@ -43,7 +43,7 @@ const variables = {
     .describe('the sender of emails, such as "Stepwell <hello@example.com>"'),
   MEDIA_DIR: z.string().describe('the folder that keeps photos and videos'),
   HOST: z
-    .string()
+    .union([z.ipv4(), z.ipv6(), z.literal('localhost')])
     .default('0.0.0.0')
     .describe('the address to listen on, such as 127.0.0.1'),
   TLS_CERT: z.string().optional(),
