@@ -2,6 +2,7 @@
 //
 //   about     the log's id and its prescription, which no later version changes
 //   position  the exercise on screen; one past the last is the closing questions
+//   cameFrom  the position before this one
 //   rounds    for each target: {sets: [{reps, seconds, metres, loadKg, done}], reason}
 //   feedback  {effort, pain, comment}
 //   timer     {kind: 'rest' | 'hold' | 'set', endsAt, setIndex} or null
@@ -62,6 +63,7 @@ const changeSets = (session, at, change) =>
 export const moveTo = (session, position) => ({
   ...session,
   position,
+  cameFrom: session.position,
   timer: null,
 });
 
@@ -131,6 +133,19 @@ export function finishSet(session, setIndex, now) {
   return seconds && ticked.rounds[position].sets.some(({done}) => !done)
     ? startTimer(ticked, {kind: 'rest', seconds}, now)
     : ticked;
+}
+
+/** The timer that the next set can use, as `startTimer` takes it, or null. */
+export function timerOnOffer({about, position, rounds}) {
+  const {side, holdSeconds} = about.targets[position];
+  const {sets} = rounds[position];
+  const setIndex = sets.findIndex(({done}) => !done);
+  if (setIndex < 0 || !isValidSet(sets[setIndex])) return null;
+  const {seconds} = sets[setIndex];
+  // With a second side to do, the end of the timer isn't the end of the set.
+  if (seconds)
+    return {kind: side === 'each' ? 'hold' : 'set', setIndex, seconds};
+  return holdSeconds ? {kind: 'hold', setIndex, seconds: holdSeconds} : null;
 }
 
 /** A timed set that ran to its end is done. */

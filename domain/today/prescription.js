@@ -1,6 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
 import {targetsOn} from '../logs/targets.js';
-import {thumbnailOf} from '../media/urls.js';
 import {nearestWeek, publicationOn, workoutsOn} from '../schedule.js';
 import {versionIn} from './versions.js';
 
@@ -81,9 +80,5 @@ export function mediaToKeep({exercises}) {
     exercises
       .filter(({mediaType}) => mediaType === type)
       .map(({mediaUrl}) => mediaUrl);
-  return [
-    ...urlsOf('image'),
-    ...urlsOf('image').map(thumbnailOf),
-    ...urlsOf('video'),
-  ];
+  return [...urlsOf('image'), ...urlsOf('video')];
 }

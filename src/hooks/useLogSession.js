@@ -1,0 +1,102 @@
+import {useCallback, useState, useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
+import uuid from 'react-native-uuid';
+import {
+  isValidSet,
+  outcomeOf,
+  startSession,
+} from '../../domain/logs/session.js';
+import {useDevice} from './useDevice.js';
+import {useDraft} from './useDraft.js';
+import {useToast} from './useOverlays.js';
+import {useServices} from './useServices.js';
+import {useUser} from './useSession.js';
+
+const WORKOUT_DRAFTS = 'workout/';
+
+export const workoutDraftKey = ({workoutId, dueDate}) =>
+  `${WORKOUT_DRAFTS}${dueDate}/${workoutId}`;
+
+// The id is made at the start, so that finishing twice can't make two logs.
+export const newSession = ({client}, prescription) =>
+  startSession({...prescription, id: uuid.v4(), clientId: client.id, client});
+
+/** The sessions that a client began and hasn't finished. */
+export function useUnfinishedWorkouts() {
+  const {drafts} = useServices();
+  const keys = useSyncExternalStore(drafts.subscribe, () =>
+    drafts
+      .keys()
+      .filter((key) => key.startsWith(WORKOUT_DRAFTS))
+      .join(),
+  );
+  return keys ? keys.split(',').map((key) => drafts.get(key).about) : [];
+}
+
+/**
+ * A session from domain/logs/session.js, stored from its first change on.
+ * `update(change, ...args)` applies one of that file's functions to it.
+ */
+export function useLogSession(key, start) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const user = useUser();
+  const {clock} = useDevice();
+  const {outbox} = useServices();
+  const [draft, setDraft, clearDraft] = useDraft(key);
+  const [unstored, setUnstored] = useState(() => draft ?? start());
+  const session = draft ?? unstored;
+
+  const update = useCallback(
+    (change, ...args) =>
+      setDraft((current = unstored) => change(current, ...args)),
+    [setDraft, unstored],
+  );
+
+  function discard() {
+    // The screen goes on showing it while it slides away.
+    setUnstored(session);
+    clearDraft();
+  }
+
+  async function send(kind, fields) {
+    const payload = {...fields, ...outcomeOf(session)};
+    // A lane for each log keeps its corrections behind it, and other logs apart.
+    await outbox.add({id: payload.id, kind, lane: session.about.id, payload});
+    discard();
+  }
+
+  const inClinic = user.role === 'pro';
+  const {id: logId, clientId, workoutName} = session.about;
+  return {
+    session,
+    isChanged: draft !== undefined,
+    update,
+    discard,
+
+    /** Wraps an action that must wait until every typed number can be saved. */
+    whenValid: (action) => () =>
+      session.rounds.every(({sets}) => sets.every(isValidSet))
+        ? action()
+        : toast.error({message: t('logs.sets.invalid')}),
+
+    saveLog: (feedback) =>
+      send('log', {
+        ...session.about,
+        ...feedback,
+        completedAt: clock.now(),
+        inClinic,
+        loggedByName: inClinic ? user.name : null,
+      }),
+
+    saveCorrection: (feedback) =>
+      send('correction', {
+        ...feedback,
+        id: uuid.v4(),
+        logId,
+        clientId,
+        workoutName,
+        correctedAt: clock.now(),
+      }),
+  };
+}

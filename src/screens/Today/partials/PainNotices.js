@@ -1,0 +1,99 @@
+import {mdiPhone} from '@mdi/js';
+import uniqBy from 'lodash/uniqBy.js';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {dateIn} from '../../../../domain/dates.js';
+import {isHighPain} from '../../../../domain/pain.js';
+import {painfulLog} from '../../../../domain/today/plan.js';
+import {Button, Notice, Text} from '../../../components/index.js';
+import {useNow, useToast, useUser} from '../../../hooks/index.js';
+
+const TOLD = {synced: 'sent', pending: 'notYet', refused: 'refused'};
+
+function whetherTold({flag, pain, syncState}) {
+  // A flag stands even while a later correction is still on its way.
+  if (flag?.pain >= pain) return flag.openedAt ? 'seen' : 'sent';
+  return TOLD[syncState];
+}
+
+function UrgentHelp({careTeam}) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const clinics = uniqBy(
+    careTeam.filter(({clinicPhone}) => clinicPhone),
+    'clinicPhone',
+  );
+  // "+44 (0)20…" is dialled without its zero.
+  const call = (phone) =>
+    Linking.openURL(`tel:${phone.replace(/\(0\)|\s/g, '')}`).catch(() =>
+      toast.error({message: t('today.told.cannotCall', {phone})}),
+    );
+
+  return (
+    <>
+      {clinics.map(({name, clinicName, clinicPhone: phone}) => (
+        <Button
+          key={phone}
+          variant="outline"
+          icon={mdiPhone}
+          title={t('today.told.call', {name: clinicName || name, phone})}
+          onPress={() => call(phone)}
+        />
+      ))}
+      <Text variant="small">{t('today.told.emergency')}</Text>
+    </>
+  );
+}
+
+function PainNotice({title, report, careTeam}) {
+  const {t} = useTranslation();
+  const isHigh = isHighPain(report.pain);
+  return (
+    <Notice
+      role="status"
+      aria-live="polite"
+      tone={isHigh ? 'warning' : 'info'}
+      title={title}
+    >
+      <Text>
+        {t(`today.told.${whetherTold(report)}`, {
+          name: report.flag?.openedByName,
+        })}
+      </Text>
+      {isHigh && <UrgentHelp careTeam={careTeam} />}
+    </Notice>
+  );
+}
+
+/** After high pain or "Too sore today": whether the care team knows yet, and where to get help. */
+export default function PainNotices({plan, today}) {
+  const {t} = useTranslation();
+  const {tz} = useUser();
+  const {soreReport: sore, careTeam} = plan;
+  const log = painfulLog(plan, useNow());
+  const isSore =
+    sore &&
+    (sore.syncState !== 'synced' || dateIn(sore.reportedAt, tz) === today);
+
+  return (
+    <>
+      {log && (
+        <PainNotice
+          title={t('today.told.afterWorkout', {
+            pain: log.pain,
+            name: log.workoutName,
+          })}
+          report={log}
+          careTeam={careTeam}
+        />
+      )}
+      {isSore && (
+        <PainNotice
+          title={t('today.told.sore', {pain: sore.pain})}
+          report={sore}
+          careTeam={careTeam}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import {useEffect} from 'react';
+import {lastTimeOf} from '../../../../domain/today/plan.js';
+import {exercisesOf} from '../../../../domain/today/prescription.js';
+import {useDevice} from '../../../hooks/index.js';
+import {
+  newSession,
+  useLogSession,
+  workoutDraftKey,
+} from '../../../hooks/useLogSession.js';
+import ExerciseStep from './ExerciseStep.js';
+import FinishStep from './FinishStep.js';
+
+export default function Player({plan, prescription}) {
+  const {keepAwake} = useDevice();
+  const entry = useLogSession(workoutDraftKey(prescription), () => ({
+    ...newSession(plan, prescription),
+    // For an exercise that a later version drops while this one is under way.
+    exercises: exercisesOf(plan, prescription.targets),
+  }));
+  useEffect(() => keepAwake(), [keepAwake]);
+
+  const {position, about} = entry.session;
+  const item = about.targets[position];
+  if (!item) return <FinishStep entry={entry} />;
+
+  const [exercise] = [plan, entry.session].flatMap((holder) =>
+    exercisesOf(holder, [item]),
+  );
+  return (
+    <ExerciseStep
+      key={position}
+      entry={entry}
+      exercise={{...exercise, ...item}}
+      lastTime={lastTimeOf(plan, item, about.targets)}
+    />
+  );
+}

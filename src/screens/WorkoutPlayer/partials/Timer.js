@@ -1,0 +1,102 @@
+import {mdiTimerOutline} from '@mdi/js';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  endTimer,
+  secondsLeft,
+  startTimer,
+  stopTimer,
+  timerOnOffer,
+} from '../../../../domain/logs/session.js';
+import {makeStyles} from '../../../assets/styles/index.js';
+import {Button, Icon, Row, Text} from '../../../components/index.js';
+import {useDevice} from '../../../hooks/index.js';
+
+const TICK_MS = 250;
+// A timer that ran out while the app was closed ends without a sound.
+const SIGNAL_WITHIN_SECONDS = 3;
+
+const clockFace = (seconds) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
+function Bar({title, action, ...props}) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.bar}>
+      <Icon path={mdiTimerOutline} tone="link" />
+      <Text {...props} variant="strong" tone="link" style={styles.title}>
+        {title}
+      </Text>
+      <Button fit small variant="clear" {...action} />
+    </Row>
+  );
+}
+
+function Countdown({timer, update}) {
+  const {t} = useTranslation();
+  const {clock, signalTimerEnd} = useDevice();
+  const [left, setLeft] = useState(() => secondsLeft(timer, clock.now()));
+
+  useEffect(() => {
+    const ticking = setInterval(
+      () => setLeft(secondsLeft(timer, clock.now())),
+      TICK_MS,
+    );
+    return () => clearInterval(ticking);
+  }, [timer, clock]);
+
+  useEffect(() => {
+    if (left > 0) return;
+    if (left > -SIGNAL_WITHIN_SECONDS) signalTimerEnd();
+    update(endTimer);
+  }, [left, signalTimerEnd, update]);
+
+  return (
+    <Bar
+      role="timer"
+      title={t(`today.timer.${timer.kind}`, {
+        time: clockFace(Math.max(left, 0)),
+      })}
+      action={{
+        title: t('today.timer.stop', {context: timer.kind}),
+        onPress: () => update(stopTimer),
+      }}
+    />
+  );
+}
+
+/** The timer that is running, or else the one that this exercise can start. */
+export default function Timer({session, update}) {
+  const {t} = useTranslation();
+  const {clock} = useDevice();
+  const {timer} = session;
+  if (timer)
+    return <Countdown key={timer.endsAt} timer={timer} update={update} />;
+
+  const offer = timerOnOffer(session);
+  return (
+    offer && (
+      <Bar
+        title={t('today.timer.offer', {
+          context: offer.kind,
+          number: offer.setIndex + 1,
+          time: clockFace(offer.seconds),
+        })}
+        action={{
+          title: t('today.timer.start'),
+          onPress: () => update(startTimer, offer, clock.now()),
+        }}
+      />
+    )
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, sizes}) => ({
+  bar: {
+    width: '100%',
+    paddingLeft: sizes.cardPadding,
+    backgroundColor: colors.tint,
+    borderRadius: radius.control,
+  },
+  title: {flex: 1, fontVariant: ['tabular-nums']},
+}));
