@@ -60,7 +60,10 @@ export default function Navigator({user, bookmark}) {
   const linking = {
     prefixes: ['stepwell://', serverUrl],
     config: siteMap.config,
+    // After launch, the address at hand is the last user's and isn't followed.
+    ...(initialState && {getInitialURL: () => null}),
     getStateFromPath(path) {
+      if (initialState && !navigation.isReady()) return undefined;
       const state = siteMap.stateAt(path);
       if (!state && !user) bookmark.keep(path);
       return state;
