@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useColors} from '../assets/styles/index.js';
 import AccountOffers from '../components/AccountOffers/index.js';
@@ -11,9 +11,8 @@ import {useDevice} from '../hooks/index.js';
 import {openTab} from './Frame.js';
 import RootStack from './RootStack.js';
 import routes from './routes/index.js';
+import {usePreload} from './screenCode.js';
 import {createSiteMap} from './siteMap.js';
-
-const PRELOAD_AFTER_MS = 1_500;
 
 function useNavigationTheme() {
   const {primary, canvas, surface, ink, line} = useColors();
@@ -31,18 +30,6 @@ function useNavigationTheme() {
     }),
     [primary, canvas, surface, ink, line],
   );
-}
-
-/** Fetches the code of screens that must open offline, once the first has shown. */
-function usePreload({tabs, details}) {
-  useEffect(() => {
-    const wanted = [...tabs, ...details].filter((route) => route.preload);
-    // A screen that fails to load says so when it is opened.
-    const preload = () =>
-      Promise.allSettled(wanted.map(({screen}) => screen()));
-    const timer = setTimeout(preload, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [tabs, details]);
 }
 
 /** The screens of one user, or of a guest. `bookmark` outlasts it. */

@@ -1,14 +1,12 @@
-import memoize from 'lodash/memoize.js';
-import {Suspense, lazy, useMemo} from 'react';
+import {Suspense, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ErrorBoundary, Screen, Skeleton} from '../components/index.js';
 import {PlacementContext} from '../hooks/usePlacement.js';
+import {useScreenCode} from './screenCode.js';
 
-const componentFor = memoize(lazy);
-
-function Loaded({load, ...props}) {
-  const Component = componentFor(load);
-  return <Component {...props} />;
+function Loaded({load, loading, ...props}) {
+  const Component = useScreenCode(load);
+  return Component ? <Component {...props} /> : loading;
 }
 
 /** Loads a screen's code when it is first shown, and keeps its faults to itself. */
@@ -33,12 +31,14 @@ export default function RouteScreen({
 
   return (
     <PlacementContext value={placement}>
-      <ErrorBoundary
-        onRetry={() => componentFor.cache.delete(load)}
-        onBack={covers ? navigation.goBack : undefined}
-      >
+      <ErrorBoundary onBack={covers ? navigation.goBack : undefined}>
         <Suspense fallback={loading}>
-          <Loaded load={load} navigation={navigation} route={route} />
+          <Loaded
+            load={load}
+            loading={loading}
+            navigation={navigation}
+            route={route}
+          />
         </Suspense>
       </ErrorBoundary>
     </PlacementContext>

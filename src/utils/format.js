@@ -42,6 +42,8 @@ export function createFormat({t, locale, units, tz, now}) {
   const style = {units, locale: languageTag};
   const today = dateIn(now, tz);
   const dateOf = (value) => (isInstant(value) ? dateIn(value, tz) : value);
+  const word = (key, {midSentence} = {}) =>
+    t(`common.${key}`, {context: midSentence && 'midSentence'});
   const number = (value) =>
     value == null ? t('common.none') : numberFormat(languageTag).format(value);
 
@@ -67,27 +69,27 @@ export function createFormat({t, locale, units, tz, now}) {
   }
 
   /** "Today", "Yesterday", "Monday" within a week, and otherwise the date. */
-  function day(value) {
+  function day(value, options) {
     const shown = dateOf(value);
     const away = daysBetween(today, shown);
-    if (NEAR_DAYS[away]) return t(`common.${NEAR_DAYS[away]}`);
+    if (NEAR_DAYS[away]) return word(NEAR_DAYS[away], options);
     return Math.abs(away) < 7
       ? t(`common.weekdays.${weekdayOf(shown)}`)
       : date(shown);
   }
 
   /** "2 hours ago", "Yesterday", "6 days ago", and after a month the date. */
-  function ago(instant) {
+  function ago(instant, options) {
     const passed = timeBetween(instant, now);
     const days = daysBetween(dateOf(instant), today);
-    if (passed < MINUTE) return t('common.justNow');
+    if (passed < MINUTE) return word('justNow', options);
     if (passed < HOUR) {
       return t('common.minutesAgo', {count: Math.floor(passed / MINUTE)});
     }
     if (days === 0) {
       return t('common.hoursAgo', {count: Math.floor(passed / HOUR)});
     }
-    if (days === 1) return t('common.yesterday');
+    if (days === 1) return word('yesterday', options);
     return days <= 30
       ? t('common.daysAgo', {count: days})
       : date(instant, 'short');
@@ -100,7 +102,7 @@ export function createFormat({t, locale, units, tz, now}) {
     time,
     day,
     ago,
-    dayTime: (instant) => `${day(instant)} ${time(instant)}`,
+    dayTime: (instant, options) => `${day(instant, options)} ${time(instant)}`,
     dateRange: (from, to) => `${date(from, 'short')} – ${date(to, 'short')}`,
     number,
     percent: (value) =>

@@ -61,3 +61,10 @@ test('zero is a value, and nothing is a dash', () => {
   const {percent, load} = formatFor();
   assert.deepEqual([percent(0), load(0), percent(null)], ['0%', '0 kg', '—']);
 });
+
+test('in mid-sentence only names keep their capital', () => {
+  const days = ['2027-01-19', '2027-01-22'].map((date) =>
+    formatFor().day(date, {midSentence: true}),
+  );
+  assert.deepEqual(days, ['tomorrow', 'Friday']);
+});

@@ -22,9 +22,13 @@ export default {
   none: '—',
 
   today: 'Today',
+  today_midSentence: 'today',
   tomorrow: 'Tomorrow',
+  tomorrow_midSentence: 'tomorrow',
   yesterday: 'Yesterday',
+  yesterday_midSentence: 'yesterday',
   justNow: 'Just now',
+  justNow_midSentence: 'just now',
   minutesAgo_one: '1 minute ago',
   minutesAgo_other: '{{count}} minutes ago',
   hoursAgo_one: '1 hour ago',

@@ -42,10 +42,7 @@ export default class ErrorBoundary extends Component {
     return {failed: true};
   }
 
-  retry = () => {
-    this.props.onRetry?.();
-    this.setState({failed: false});
-  };
+  retry = () => this.setState({failed: false});
 
   render() {
     if (!this.state.failed) return this.props.children;

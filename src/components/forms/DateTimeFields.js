@@ -1,6 +1,10 @@
+import {space} from '../../assets/styles/index.js';
 import {useDevice} from '../../hooks/useDevice.js';
 import {bindable} from './bindable.js';
 import Field, {useField, useFieldStyles} from './Field.js';
+
+// A browser's picker is taller and wider than its text.
+const SNUG = {paddingVertical: space.md - 1, paddingRight: space.sm};
 
 const framed = (inputName) =>
   bindable(function PickerField({value, ...props}) {
@@ -14,7 +18,7 @@ const framed = (inputName) =>
           label={props.label}
           value={value ?? null}
           disabled={props.disabled}
-          style={styles.input}
+          style={[styles.input, SNUG]}
         />
       </Field>
     );
