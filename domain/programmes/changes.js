@@ -38,7 +38,8 @@ export const doseIn = (item, week) => ({
   side: item.side,
 });
 
-function doseSpans(earlier, item, weeks) {
+/** The runs of weeks in which an item has one dose that the earlier item hadn't. */
+export function doseSpans(earlier, item, weeks) {
   const spans = [];
   for (const week of weeks) {
     const before = earlier ? doseIn(earlier, week) : null;

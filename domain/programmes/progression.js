@@ -2,9 +2,14 @@
 // It is never stored. It fills in an item's steps, and is read back from them.
 // Its amounts are in the user's units, so that pounds rise in whole pounds.
 import {itemInWeek, TARGET_FIELDS} from '../doses.js';
+import {wholeNumber, z} from '../fields.js';
+import {LIMITS} from '../limits.js';
 import {fromKg, roundTo, toKg} from '../numbers.js';
 import {TARGET_RANGES} from './schema.js';
 import {changeWeeks, weeksFrom} from './weekly.js';
+
+export const takesDecimals = (field) =>
+  field === 'targetLoadKg' || field === 'targetMetres';
 
 export const shownAmount = (field, stored, units) =>
   field === 'targetLoadKg' ? fromKg(stored, units) : stored;
@@ -15,6 +20,22 @@ export const storedAmount = (field, shown, units) =>
 /** A target's lowest and highest amounts in the user's units. */
 export const shownRange = (field, units) =>
   TARGET_RANGES[field].map((end) => Math.floor(shownAmount(field, end, units)));
+
+/** Where a progression of this field starts. */
+export const startOf = (item, field, {week, units}) =>
+  shownAmount(field, itemInWeek(item, week)[field], units) || 0;
+
+export function progressionSchema(item, field, span) {
+  const amount = (takesDecimals(field) ? z.number() : z.int()).max(
+    shownRange(field, span.units)[1],
+  );
+  return z.object({
+    field: z.literal(field),
+    by: amount.min(0),
+    every: wholeNumber(1, LIMITS.weeks),
+    upTo: amount.min(startOf(item, field, span)).nullable(),
+  });
+}
 
 function amountAfter(weeksOn, start, {field, by, every, upTo}, units) {
   const highest = Math.min(upTo ?? Infinity, shownRange(field, units)[1]);
@@ -56,7 +77,7 @@ function progressionIn(amounts, field, units) {
 function progressionsIn(doses, units) {
   const progressions = TARGET_FIELDS.flatMap((field) => {
     const amounts = doses.map((dose) => shownAmount(field, dose[field], units));
-    const isSteady = amounts.every((amount) => amount === amounts[0]);
+    const isSteady = amounts.every((amount) => Object.is(amount, amounts[0]));
     return isSteady ? [] : [progressionIn(amounts, field, units)];
   });
   return progressions.includes(null) ? null : progressions;

@@ -13,7 +13,7 @@ export const targetsIn = (item, week) =>
   pick(itemInWeek(item, week), TARGET_FIELDS);
 
 export const isSameTargets = (a, b) =>
-  TARGET_FIELDS.every((field) => a[field] === b[field]);
+  TARGET_FIELDS.every((field) => Object.is(a[field], b[field]));
 
 /**
  * Gives each week the targets that `change(targets, week)` returns, in the
@@ -62,4 +62,12 @@ export function runsOf(weeks) {
     else runs.push({from: week, to: week});
   }
   return runs;
+}
+
+/** Whether holding from `week` would change nothing up to `lastWeek`. */
+export function isHeldFrom(item, week, lastWeek) {
+  const held = itemInWeek(item, week);
+  return item.steps
+    .filter(({fromWeek}) => fromWeek > week && fromWeek <= lastWeek)
+    .every((step) => isSameTargets(held, step) || isEasier(held, step));
 }

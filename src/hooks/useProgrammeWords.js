@@ -20,9 +20,16 @@ function createWords(t, format) {
       units: format.units,
     });
 
-  return {
+  const words = {
     ...format,
     runs,
+    howOften: ({weekNumbers, timesADay}) =>
+      [
+        words.weekNumbers(weekNumbers),
+        timesADay > 1 && words.timesADay(timesADay),
+      ]
+        .filter(Boolean)
+        .join(' · '),
     weekNumbers: (weeks) =>
       weeks.length === 0 ? t('programmes.everyWeek') : runs(runsOf(weeks)),
     weeks: (count) => t('programmes.weekCount', {count}),
@@ -44,6 +51,7 @@ function createWords(t, format) {
         upTo: amount(field, upTo),
       }),
   };
+  return words;
 }
 
 /** All of `useFormat`, and a programme's weeks, days and progressions in words. */

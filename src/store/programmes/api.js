@@ -46,10 +46,13 @@ keepOffline(programmesApi.endpoints.getProgramme, {
   when: ({version}) => !version,
 });
 
-/** Shows a save's answer as the programme's latest version at once. */
-export const programmeSaved = (programme) =>
+const cached = (arg, value) => ({endpointName: 'getProgramme', arg, value});
+
+/** Shows a save's answer as the latest version at once, and keeps the one before at hand. */
+export const programmeSaved = (programme, earlier = programme) =>
   programmesApi.util.upsertQueryEntries([
-    {endpointName: 'getProgramme', arg: {id: programme.id}, value: programme},
+    cached({id: programme.id}, programme),
+    cached({id: earlier.id, version: earlier.version}, earlier),
   ]);
 
 export const {

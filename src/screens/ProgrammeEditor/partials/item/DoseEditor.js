@@ -1,0 +1,110 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {itemInWeek, MEASURE_FIELDS} from '../../../../../domain/doses.js';
+import {setTargets} from '../../../../../domain/programmes/weekly.js';
+import {sizes, space} from '../../../../assets/styles/index.js';
+import {Row} from '../../../../components/index.js';
+import {useWide} from '../../../../hooks/index.js';
+import {problemAt, useEditor} from '../context.js';
+import {useReveal} from '../Scroller.js';
+import DoseTags from './DoseTags.js';
+import ItemDetails from './ItemDetails.js';
+import ItemMenu from './ItemMenu.js';
+import TargetStepper from './TargetStepper.js';
+import WeekScope from './WeekScope.js';
+
+const TIMINGS = ['holdSeconds', 'restSeconds'];
+
+const amountFields = (dose) =>
+  Object.entries(MEASURE_FIELDS)
+    .filter(
+      ([measure, {target}]) => measure === dose.measure || dose[target] != null,
+    )
+    .map(([, {target}]) => target);
+
+/** One item's dose in one week. Changes reach later weeks too, unless told not to. */
+export default function DoseEditor({group, item, place, week, children}) {
+  const wide = useWide();
+  const {editItem} = useEditor();
+  const ref = useReveal(place);
+  const [only, setOnly] = useState(false);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const showsAll = wide || isUnfolded || Boolean(place.field);
+  const dose = itemInWeek(item, week);
+
+  const editing = (apply) => (fields, isTyping) =>
+    editItem(group.key, item.key, (current) => apply(current, fields), {
+      typing:
+        isTyping && [group.key, item.key, week, Object.keys(fields)].join(),
+    });
+  const setDose = editing((current, fields) =>
+    setTargets(current, fields, {week, only}),
+  );
+  const setFields = editing((current, fields) => ({...current, ...fields}));
+
+  const fields = [
+    'sets',
+    ...amountFields(dose),
+    'targetLoadKg',
+    ...(showsAll ? TIMINGS : []),
+  ];
+  const tags = (
+    <DoseTags
+      groupKey={group.key}
+      item={item}
+      week={week}
+      onUnfold={showsAll ? null : () => setIsUnfolded(true)}
+    />
+  );
+
+  return (
+    <View
+      ref={ref}
+      role="group"
+      aria-label={item.name}
+      collapsable={false}
+      style={styles.editor}
+    >
+      <View key={week} style={styles.fields}>
+        {fields.map((field) => (
+          <TargetStepper
+            key={field}
+            field={field}
+            dose={dose}
+            error={problemAt(place, field)}
+            onChange={setDose}
+            style={styles.stepper}
+          />
+        ))}
+      </View>
+      {showsAll && (
+        <ItemDetails
+          dose={dose}
+          place={place}
+          setDose={setDose}
+          setFields={setFields}
+        />
+      )}
+      {!wide && tags}
+      {children}
+      <Row gap="xs" style={styles.foot}>
+        <WeekScope place={place} week={week} only={only} onOnly={setOnly}>
+          {wide && tags}
+        </WeekScope>
+        <ItemMenu group={group} item={item} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: {paddingHorizontal: sizes.cardPadding, paddingBottom: space.xs},
+  fields: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    rowGap: space.sm,
+  },
+  stepper: {flexGrow: 1, flexBasis: 102},
+  foot: {marginHorizontal: -space.md, marginTop: space.xs},
+});

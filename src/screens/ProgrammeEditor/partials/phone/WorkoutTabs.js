@@ -1,0 +1,46 @@
+import {mdiPlus} from '@mdi/js';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {space} from '../../../../assets/styles/index.js';
+import {Chip, Row} from '../../../../components/index.js';
+import {useEditor} from '../context.js';
+import {useWorkouts} from '../workout/useWorkouts.js';
+
+const Tab = memo(function Tab({groupKey, ...chip}) {
+  const {goTo} = useEditor();
+  return <Chip {...chip} onPress={() => goTo({groupKey})} />;
+});
+
+export default function WorkoutTabs({plan, openKey}) {
+  const {t} = useTranslation();
+  const workouts = useWorkouts();
+  return (
+    <Row
+      wrap
+      role="group"
+      aria-label={t('programmes.workout.all')}
+      style={styles.tabs}
+    >
+      {plan.groups.map(({key, name}) => (
+        <Tab
+          key={key}
+          groupKey={key}
+          title={name.trim() || t('programmes.workout.one')}
+          selected={key === openKey}
+        />
+      ))}
+      <Chip
+        icon={mdiPlus}
+        tone="link"
+        title={t('programmes.workout.one')}
+        label={t('programmes.workout.add')}
+        onPress={() => workouts.add(plan)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {rowGap: 0, columnGap: 6, marginVertical: -space.xs},
+});

@@ -1,0 +1,71 @@
+import {mdiTrendingUp} from '@mdi/js';
+import clamp from 'lodash/clamp.js';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {originsOf} from '../../../../../domain/programmes/plan.js';
+import {lastLoggedOf} from '../../../../../domain/programmes/readiness.js';
+import {weeksFrom} from '../../../../../domain/programmes/weekly.js';
+import {Button} from '../../../../components/index.js';
+import {useEditor} from '../context.js';
+import AddExercises from '../workout/AddExercises.js';
+import ItemList from '../workout/ItemList.js';
+import GridHead from './GridHead.js';
+import GridRow from './GridRow.js';
+import WeekPager from './WeekPager.js';
+
+/** The weeks in view: from last week on at first, and always reaching a newly opened one. */
+function useShownWeeks(columns, openWeek) {
+  const {thisWeek, weeks} = useEditor();
+  const [view, setView] = useState({first: null, openWeek: undefined});
+  const first = clamp(
+    view.first ?? thisWeek - 1,
+    1,
+    Math.max(1, weeks - columns + 1),
+  );
+  const last = Math.min(first + columns - 1, weeks);
+  if (openWeek && openWeek !== view.openWeek) {
+    setView({first: clamp(first, openWeek - columns + 1, openWeek), openWeek});
+  }
+  return [
+    useMemo(() => weeksFrom(first, last), [first, last]),
+    (pages) => setView({...view, first: first + pages * columns}),
+  ];
+}
+
+export default function WeekGrid({group, publishedItems, place, columns}) {
+  const {t} = useTranslation();
+  const {client, weeks, openSheet} = useEditor();
+  const [shownWeeks, turn] = useShownWeeks(columns, place?.week);
+  const origins = publishedItems && originsOf(group.items, publishedItems);
+  const {key: groupKey, weekNumbers} = group;
+
+  if (group.items.length === 0)
+    return <AddExercises groupKey={groupKey} place={place} />;
+  return (
+    <View>
+      <GridHead shownWeeks={shownWeeks} />
+      <ItemList
+        group={group}
+        renderItem={({item, index}) => (
+          <GridRow
+            {...{groupKey, weekNumbers, shownWeeks, item, index}}
+            published={origins && (origins[index] ?? null)}
+            last={lastLoggedOf(item, group, client.lastLogged)}
+            open={place?.itemKey === item.key && {group, place}}
+          />
+        )}
+      />
+      <AddExercises groupKey={groupKey} place={place}>
+        {weeks > columns && <WeekPager shownWeeks={shownWeeks} onTurn={turn} />}
+        <Button
+          variant="clear"
+          small
+          icon={mdiTrendingUp}
+          title={t('programmes.progression.title')}
+          onPress={() => openSheet('progression', {groupKey})}
+        />
+      </AddExercises>
+    </View>
+  );
+}
