@@ -33,7 +33,7 @@ const BLANK_WORDS = ['NULL', 'NA', 'NaN', 'None', 'null'];
 function cellText(cell) {
   const written = String(cell ?? '')
     .normalize('NFC')
-    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\u200b\ufeff]|(?!\s)\p{Cc}/gu, '')
     .replace(/\u00a0/g, ' ')
     .replace(/\r\n?/g, '\n')
     .trim()

@@ -1,5 +1,6 @@
 import {
   mdiBandage,
+  mdiBellOffOutline,
   mdiCalendarPlusOutline,
   mdiCalendarRemoveOutline,
   mdiClockOutline,
@@ -20,6 +21,7 @@ const REASON_LOOKS = {
   dose_rising: {tone: 'warning', icon: mdiStairsUp},
   pain_rising: {tone: 'warning', icon: mdiTrendingUp},
   unanswered: {tone: 'warning', icon: mdiMessageAlertOutline},
+  check_ins_unanswered: {tone: 'warning', icon: mdiBellOffOutline},
   missed_days: {tone: 'warning', icon: mdiCalendarRemoveOutline},
   programme_ending: {tone: 'info', icon: mdiClockOutline},
   no_programme: {tone: 'info', icon: mdiCalendarPlusOutline},

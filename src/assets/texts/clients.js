@@ -82,6 +82,12 @@ export default {
       detail: '{{firstName}} wrote {{day}}.',
       action: 'Reply',
     },
+    check_ins_unanswered: {
+      tag: '2 check-ins unanswered',
+      title: 'No answer to two check-ins',
+      detail: 'The last one went {{day}}.',
+      action: 'Message',
+    },
     missed_days: {
       tag: 'Missed {{count}} days',
       title: 'Missed {{count}} training days in a row',

@@ -26,6 +26,7 @@ function useRemedies(clientId) {
     pain_flag: ({logId}) => navigate('LogDetail', {logId}),
     too_sore: write,
     unanswered: write,
+    check_ins_unanswered: write,
     missed_days: write,
     dose_rising: edit('published'),
     pain_rising: edit('published'),
