@@ -1,1 +1,51 @@
-export default {};
+export default {
+  one: 'Template',
+  name: 'Template name',
+  daysAWeek_one: '1 day a week',
+  daysAWeek_other: '{{count}} days a week',
+  exercises_one: '1 exercise',
+  exercises_other: '{{count}} exercises',
+  starter: 'Starting point',
+  starterNote:
+    'This is a general starting point, not a prescription. Review every exercise and dose for each client.',
+  shared: 'Shared',
+  sharedBy: 'From {{name}}',
+  share: 'Share with my team',
+  shareHint: 'Colleagues can use it, but not change it.',
+  keepPersonal: 'Keep loads, sides and notes',
+  keepPersonalHint: 'These usually suit one client only, so they are left out.',
+  noMatch: 'No templates match',
+  empty: {
+    title: 'No templates yet',
+    message:
+      'Save any programme as a template from its menu, or add the starter set of exercises and six templates.',
+    action: 'Add the starter set',
+  },
+  save: {
+    title: 'Save as template',
+    action: 'Save template',
+    done: 'Template saved to your library',
+  },
+  rename: 'Rename',
+  remove: {
+    action: 'Delete template',
+    title: 'Delete this template?',
+    message: 'Programmes made from it stay as they are.',
+    done: 'Template deleted',
+  },
+  apply: {
+    action: 'Use for clients',
+    hint: 'Each gets their own copy.',
+    startDate: 'Start date',
+    drafts: 'Save as drafts',
+    publish: 'Publish',
+    confirm_one: 'Publish to 1 client?',
+    confirm_other: 'Publish to {{count}} clients?',
+    confirmMessage:
+      'It replaces any programme that they have now. What they have logged is kept.',
+    drafted_one: 'A draft is waiting in 1 client’s record',
+    drafted_other: 'A draft is waiting in {{count}} clients’ records',
+    published_one: 'Published to 1 client',
+    published_other: 'Published to {{count}} clients',
+  },
+};

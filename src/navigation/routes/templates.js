@@ -1,1 +1,9 @@
-export default [];
+export default [
+  {
+    name: 'Template',
+    path: 'templates/:templateId',
+    who: 'pro',
+    tab: 'Library',
+    screen: () => import('../../screens/Template/index.js'),
+  },
+];

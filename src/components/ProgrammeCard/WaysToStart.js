@@ -1,0 +1,96 @@
+import {
+  mdiAccountArrowLeftOutline,
+  mdiCalendarPlusOutline,
+  mdiClipboardTextOutline,
+  mdiContentCopy,
+  mdiPlus,
+} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {firstNameOf} from '../../../domain/names.js';
+import {Button, Card, EmptyState, Menu, Sheet} from '../index.js';
+import TemplateList from '../TemplateList/index.js';
+import CopySheet from './CopySheet.js';
+
+export default function WaysToStart({client, published, isFirst, onStart}) {
+  const {t} = useTranslation();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+
+  function start(source) {
+    close();
+    onStart(source);
+  }
+
+  const fromTemplate = {
+    title: t('history.card.fromTemplate'),
+    icon: mdiClipboardTextOutline,
+    onPress: () => setSheet('template'),
+  };
+  const fromClient = {
+    title: t('history.card.fromClient'),
+    icon: mdiAccountArrowLeftOutline,
+    onPress: () => setSheet('client'),
+  };
+  const fromScratch = {
+    title: t('history.card.fromScratch'),
+    icon: mdiPlus,
+    onPress: () => start(),
+  };
+  const fromThis = published && {
+    title: t('history.card.fromThis'),
+    icon: mdiContentCopy,
+    onPress: () => start({copyOf: published.id, keepPersonal: true}),
+  };
+
+  return (
+    <>
+      {isFirst ? (
+        <Card>
+          <EmptyState
+            compact
+            icon={mdiCalendarPlusOutline}
+            title={t('history.card.none')}
+            message={t('history.card.noneMessage', {
+              name: firstNameOf(client.name),
+            })}
+          />
+          <Button {...fromScratch} title={t('history.card.build')} />
+          <Button {...fromTemplate} variant="outline" />
+          <Button {...fromClient} variant="clear" small />
+        </Card>
+      ) : (
+        <Menu
+          label={t('history.card.another')}
+          items={[fromThis, fromTemplate, fromClient, fromScratch].filter(
+            Boolean,
+          )}
+          trigger={(open) => (
+            <Button
+              small
+              variant="clear"
+              icon={mdiPlus}
+              title={t(
+                published ? 'history.card.nextPhase' : 'history.card.another',
+              )}
+              onPress={open}
+            />
+          )}
+        />
+      )}
+      <Sheet
+        visible={sheet === 'template'}
+        title={fromTemplate.title}
+        onClose={close}
+      >
+        {/* A template holds loads, sides and notes only if its author asked for that. */}
+        <TemplateList
+          onChoose={(templateId) => start({templateId, keepPersonal: true})}
+        />
+      </Sheet>
+      {sheet === 'client' && (
+        <CopySheet exceptId={client.id} onChoose={start} onClose={close} />
+      )}
+    </>
+  );
+}
