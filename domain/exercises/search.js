@@ -12,9 +12,13 @@ export function filterExercises(exercises, {search = '', measure, equipment}) {
   );
 }
 
+const {compare} = new Intl.Collator('en', {numeric: true});
+
+export const byName = (a, b) => compare(a.name, b.name);
+
 /** Each piece of equipment once, however it was spelt, in alphabetical order. */
 export const equipmentOf = (exercises) =>
   uniqBy(
     exercises.flatMap(({equipment}) => equipment),
     fold,
-  ).sort((a, b) => a.localeCompare(b));
+  ).sort(compare);

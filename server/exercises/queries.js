@@ -1,7 +1,6 @@
+import {byName} from '../../domain/exercises/search.js';
 import {prepared} from '../database/prepared.js';
 import {requireUsableExercises} from './usable.js';
-
-const {compare} = new Intl.Collator('en', {numeric: true});
 
 const findOwn = prepared(`
   select id, owner_pro_id, name, instructions, media_url, media_type, measure,
@@ -32,7 +31,7 @@ const findTemplates = prepared(`
   order by t.title`);
 
 export const listExercises = async ({db}, pro) =>
-  (await findOwn(db, pro.id)).sort((a, b) => compare(a.name, b.name));
+  (await findOwn(db, pro.id)).sort(byName);
 
 /** Deleted ones too, and whoever owns them: the caller has checked access. */
 export const findExercises = ({db}, ids) =>

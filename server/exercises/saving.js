@@ -3,6 +3,7 @@ import {mediaTypeOf} from '../../domain/media/urls.js';
 import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
 import {forbidden} from '../errors.js';
+import {announceChange} from '../live/announce.js';
 import {requireAttachableDemo} from '../media/access.js';
 import {isStarterPicture} from './starter/pictures.js';
 
@@ -11,6 +12,11 @@ const deleteIfUnused = prepared(`
   delete from exercises where id = $1
     and not exists (select from programme_exercises where exercise_id = $1)
     and not exists (select from template_exercises where exercise_id = $1)`);
+
+const findClientsFollowing = prepared(`
+  select p.client_id from programme_exercises pe
+  join programmes p on p.id = pe.programme_id
+  where pe.exercise_id = $1 and p.status = 'published'`);
 
 /** The columns for some changed fields, with those that follow from them. */
 async function columnsOf(services, pro, changes, before = {}) {
@@ -45,14 +51,17 @@ export const createExercise = async (services, pro, fields) =>
     .executeTakeFirstOrThrow();
 
 export const updateExercise = (services, pro, id, changes) =>
-  changingOwn(services, pro, id, async (inside, before) =>
-    inside.db
+  changingOwn(services, pro, id, async (inside, before) => {
+    const columns = await columnsOf(inside, pro, changes, before);
+    const following = await findClientsFollowing(inside.db, id);
+    await announceChange(inside, ...following.map(({clientId}) => clientId));
+    return inside.db
       .updateTable('exercises')
-      .set(await columnsOf(inside, pro, changes, before))
+      .set(columns)
       .where('id', '=', id)
       .returningAll()
-      .executeTakeFirstOrThrow(),
-  );
+      .executeTakeFirstOrThrow();
+  });
 
 /** Removes an exercise, or only hides it if anything uses it. */
 export const deleteExercise = (services, pro, id) =>

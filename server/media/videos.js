@@ -4,6 +4,8 @@ import {
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MATROSKA,
   MP4,
   Mp4OutputFormat,
@@ -12,6 +14,9 @@ import {
   WEBM,
 } from 'mediabunny';
 import {decoding, unusable} from './refusals.js';
+
+// Its notes on odd files would land in the structured log as plain text.
+Logging.level = LogLevel.Silent;
 
 const READ_CACHE_BYTES = 1024 * 1024;
 
@@ -35,6 +40,12 @@ async function requirePlayable(input) {
   }
 }
 
+// The index goes first, so that playing starts early. Its room is counted, as
+// an estimate falls short for slow motion; a gap in the sound may add a packet.
+const roomFor = async (track) => ({
+  maximumPacketCount: 2 * (await track.computePacketStats()).packetCount,
+});
+
 /** Copies the picture and sound into a new MP4, leaving tags and position tracks behind. */
 export async function storeVideo({file}, pathOf) {
   const input = new Input({
@@ -52,6 +63,8 @@ export async function storeVideo({file}, pathOf) {
         input,
         output,
         tracks: 'primary',
+        video: roomFor,
+        audio: roomFor,
         copy: {mode: 'forced', shiftTolerance: Infinity},
         tags: {},
         showWarnings: false,

@@ -42,6 +42,7 @@ export default {
     targetSeconds: 'Seconds',
     targetMetres: 'Metres',
     holdSeconds: 'Hold (seconds)',
+    noHold: 'None',
     equipment: 'Equipment',
     otherEquipment: 'Other equipment',
     addEquipment: 'Add equipment',

@@ -10,7 +10,7 @@ import {usualDose} from './useExerciseForm.js';
 
 const STEPS = {targetSeconds: 5, targetMetres: 10};
 
-function DoseStepper({form, target}) {
+function DoseStepper({form, target, placeholder}) {
   const {t} = useTranslation();
   const {field, fieldState} = useController({
     control: form.control,
@@ -24,6 +24,7 @@ function DoseStepper({form, target}) {
       value={field.value[target] ?? null}
       onChange={(value) => field.onChange({...field.value, [target]: value})}
       error={fieldState.error?.[target]?.message}
+      placeholder={placeholder}
       min={min}
       max={max}
       step={STEPS[target]}
@@ -56,7 +57,13 @@ export default function DoseFields({form}) {
       <Row top wrap>
         <DoseStepper form={form} target="sets" />
         <DoseStepper key={target} form={form} target={target} />
-        {measure === 'reps' && <DoseStepper form={form} target="holdSeconds" />}
+        {measure === 'reps' && (
+          <DoseStepper
+            form={form}
+            target="holdSeconds"
+            placeholder={t('exercises.fields.noHold')}
+          />
+        )}
       </Row>
     </>
   );

@@ -1,7 +1,24 @@
+import reject from 'lodash/reject.js';
+import {byName} from '../../../domain/exercises/search.js';
 import {api} from '../api.js';
 import {keepOffline} from '../saved/keepOffline.js';
 
 const unlessFailed = (tags) => (_answer, error) => (error ? [] : tags);
+
+/** Shows a confirmed change in the list without waiting for it to load again. */
+const changingList =
+  (change) =>
+  (arg, {dispatch, queryFulfilled}) =>
+    queryFulfilled.then(
+      ({data}) =>
+        dispatch(
+          api.util.updateQueryData('listExercises', undefined, (list) =>
+            change(list, data, arg),
+          ),
+        ),
+      // Whoever started the call shows its error.
+      () => null,
+    );
 
 const exercisesApi = api
   .enhanceEndpoints({addTagTypes: ['Exercises', 'Templates']})
@@ -25,10 +42,16 @@ const exercisesApi = api
           id
             ? {url: `/exercises/${id}`, method: 'PATCH', body}
             : {url: '/exercises', method: 'POST', body},
+        onQueryStarted: changingList((list, saved) =>
+          saved.deletedAt
+            ? list
+            : [...reject(list, {id: saved.id}), saved].sort(byName),
+        ),
         invalidatesTags: unlessFailed(['Exercises']),
       }),
       deleteExercise: build.mutation({
         query: (id) => ({url: `/exercises/${id}`, method: 'DELETE'}),
+        onQueryStarted: changingList((list, _answer, id) => reject(list, {id})),
         invalidatesTags: unlessFailed(['Exercises']),
       }),
       addStarterSet: build.mutation({

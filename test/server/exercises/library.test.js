@@ -3,6 +3,7 @@ import {after, beforeEach, test} from 'node:test';
 import {uploadPhoto} from '../../support/media.js';
 import {addExercise, addProgramme, editOf} from '../../support/records.js';
 import {startServer} from '../../support/server.js';
+import {connect} from '../../support/sockets.js';
 
 const server = await startServer();
 after(server.stop);
@@ -117,4 +118,17 @@ test('another professional’s exercise can’t be read, changed or deleted', as
     assert.equal((await other.call(...call)).status, 403);
   }
   assert.deepEqual(await names(), ['Step-up']);
+});
+
+test('a corrected instruction reaches the client’s open app', async (t) => {
+  const exercise = await addExercise(pro);
+  await prescribe(exercise);
+  const app = await connect(server.url, client);
+  t.after(() => app.socket.close());
+
+  await pro.patch(`/exercises/${exercise.id}`, {
+    instructions: 'Hold the rail.',
+  });
+  assert.equal((await app.next('record.changed')).clientId, client.clientId);
+  assert.match(JSON.stringify(await client.get('/today')), /Hold the rail/);
 });

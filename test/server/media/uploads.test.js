@@ -42,6 +42,9 @@ async function isRedAt(bytes, left, top) {
   return red > 200 && blue < 60;
 }
 
+const inputOf = (bytes) =>
+  new Input({formats: ALL_FORMATS, source: new BufferSource(bytes)});
+
 const paddedTo = (length, start) => [
   start,
   Buffer.alloc(length - start.length),
@@ -98,11 +101,10 @@ test('a MOV becomes an MP4 with its picture and sound, and without its position'
   assert.ok(video.includes('+51.5007'));
   const result = await stored(video, 'IMG_0002.MOV');
   assert.ok(!result.includes('+51.5007'));
-  const input = new Input({
-    formats: ALL_FORMATS,
-    source: new BufferSource(result),
-  });
-  assert.match(await input.getMimeType(), /^video\/mp4; codecs="avc1.*mp4a/);
+  assert.match(
+    await inputOf(result).getMimeType(),
+    /^video\/mp4; codecs="avc1.*mp4a/,
+  );
 });
 
 test('a video is served in ranges', async () => {
@@ -168,4 +170,15 @@ test('a failing media folder gets a clear answer, and works again once it is bac
     assert.deepEqual([status, body.code], [503, 'media_unavailable']);
   assert.equal((await pro.call('GET', url)).status, 200);
   await stored(video);
+});
+
+test('a video whose frame rate rises part-way keeps every frame', async () => {
+  const original = await fixture('uneven-rate.mp4');
+  const [sent, kept] = await Promise.all(
+    [original, await stored(original)].map(async (bytes) => {
+      const track = await inputOf(bytes).getPrimaryVideoTrack();
+      return (await track.computePacketStats()).packetCount;
+    }),
+  );
+  assert.equal(kept, sent);
 });

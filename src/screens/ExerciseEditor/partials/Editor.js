@@ -37,7 +37,7 @@ export default function Editor({exercise}) {
   const {form, demo, unsaved, save} = useExerciseForm(exercise, (saved) =>
     leave(t('exercises.saved', {name: saved.name})),
   );
-  const forgetDraft = useKeptDraft(form, `exercise:${id ?? 'new'}`);
+  const forgetDraft = useKeptDraft(form, `exercise:${id ?? name ?? 'new'}`);
   const allowLeaving = useLeaveGuard(unsaved, {onDiscard: forgetDraft});
 
   function leave(message) {
@@ -101,16 +101,16 @@ export default function Editor({exercise}) {
           <Card>
             <TextFields form={form} lines={6} />
           </Card>
-          <Card title={t('exercises.fields.demo')}>
-            <DemoField form={form} demo={demo} />
-          </Card>
-        </>
-        <>
           <Card
             title={t('exercises.fields.dose')}
             subtitle={t('exercises.fields.doseHint')}
           >
             <DoseFields form={form} />
+          </Card>
+        </>
+        <>
+          <Card title={t('exercises.fields.demo')}>
+            <DemoField form={form} demo={demo} />
           </Card>
           <Card title={t('exercises.fields.equipment')}>
             <EquipmentFields form={form} hideLabel />
