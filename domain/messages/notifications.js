@@ -1,3 +1,4 @@
+import {ERASURE_DAYS} from '../accounts/rules.js';
 import {addDays, dateIn, instantAt, MINUTE, timeIn} from '../dates.js';
 
 export const EMAIL_AFTER = 15 * MINUTE;
@@ -56,6 +57,20 @@ export const KINDS = {
     link: (about) => (about.logId ? `logs/${about.logId}` : theRecord(about)),
   },
   sore: {...needsAttention, link: theRecord},
+  clientLeaving: {
+    roles: ['pro'],
+    title: 'A client has asked for deletion',
+    body: () =>
+      `Their record is under Archived, where you can export it for ${ERASURE_DAYS} days.`,
+    link: theRecord,
+  },
+  careEnded: {
+    roles: ['client'],
+    title: 'Your care team has changed',
+    body: () =>
+      'Your professional has left Stepwell. You can still read your programme and history.',
+    link: () => 'today',
+  },
 };
 
 export function wordingOf(notification) {

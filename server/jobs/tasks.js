@@ -9,6 +9,7 @@ import {
   sendNewPushes,
   sendWaitingPushes,
 } from '../notifications/pushes.js';
+import {eraseLeavers} from '../privacy/erasure.js';
 import {publishScheduled} from '../programmes/publishing.js';
 
 /**
@@ -20,6 +21,7 @@ export const scheduledSteps = {
   sweepRules,
   sendWaitingPushes,
   emailUnread,
+  eraseLeavers,
   removeUnusedMedia,
   forgetExpired,
 };

@@ -1,3 +1,5 @@
+import {hash, randomUUID} from 'node:crypto';
+import {prepared} from '../database/prepared.js';
 import {Refusal} from '../errors.js';
 import {enqueue} from '../jobs/queue.js';
 import {composeEmail} from './layout.js';
@@ -19,6 +21,21 @@ export async function sendNow(services, to, content) {
   }
 }
 
+const keyPrefixOf = (to) => `${hash('sha256', to)}:`;
+
 /** For a notice: it goes once the transaction commits, and is retried. */
 export const sendLater = (services, to, content) =>
-  enqueue(services, 'sendEmail', {to, content});
+  enqueue(
+    services,
+    'sendEmail',
+    {to, content},
+    {key: keyPrefixOf(to) + randomUUID()},
+  );
+
+const removeQueued = prepared(`
+  select from graphile_worker.complete_jobs(array(
+    select id from graphile_worker.jobs
+    where task_identifier = 'sendEmail' and (starts_with(key, $1) or attempts >= max_attempts)))`);
+
+/** Also drops every email that was given up on, as one to another address may name this one. */
+export const cancelEmailsTo = ({db}, to) => removeQueued(db, keyPrefixOf(to));

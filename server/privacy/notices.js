@@ -11,3 +11,12 @@ export const deletionNotice = (user) =>
     'account_deleted',
     `You asked for this account to be deleted, so it can’t be opened. Its data will be erased on ${erasureDay(user)}.`,
   );
+
+export const deletionEmail = (user) => ({
+  subject: 'Your Stepwell account is being deleted',
+  heading: 'We have your deletion request',
+  paragraphs: [
+    `Your account is closed, and its data will be erased on ${erasureDay(user)}. You don’t need to do anything more.`,
+  ],
+  footnote: 'If you didn’t ask for this, tell your clinic before that date.',
+});

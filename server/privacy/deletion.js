@@ -1,0 +1,93 @@
+import {sql} from 'kysely';
+import {endSessions} from '../accounts/sessions.js';
+import {archiveClient} from '../clients/archiving.js';
+import {changeRecord} from '../clients/records.js';
+import {inTransaction} from '../database/transaction.js';
+import {sendLater} from '../mail/send.js';
+import {notify} from '../notifications/notify.js';
+import {deletionEmail} from './notices.js';
+
+async function retireClient(services, {clientId}) {
+  await archiveClient(services, clientId);
+  await notify(services, [{kind: 'clientLeaving', clientId}]);
+}
+
+const leaveCareTeam = (outer, proId, clientId) =>
+  changeRecord(outer, clientId, async (services, {status}) => {
+    const {db} = services;
+    await db
+      .deleteFrom('careTeam')
+      .where((row) => row.and({clientId, proId}))
+      .execute();
+    const colleague = await db
+      .selectFrom('careTeam')
+      .select('proId')
+      .where('clientId', '=', clientId)
+      .executeTakeFirst();
+
+    // A next phase still starts under a colleague's eye, but without this one's message.
+    const unsigned = sql`scheduled || '{"proId": null, "message": ""}'`;
+    await db
+      .updateTable('programmes')
+      .set({scheduled: colleague ? unsigned : null})
+      .where('clientId', '=', clientId)
+      .where(sql`scheduled->>'proId'`, '=', proId)
+      .execute();
+    if (colleague || status === 'archived') return;
+    await archiveClient(services, clientId);
+    await notify(services, [{kind: 'careEnded', clientId}]);
+  });
+
+async function leaveTeam({db}, {id, teamId}) {
+  await db
+    .updateTable('users')
+    .set({teamId: null})
+    .where('id', '=', id)
+    .execute();
+  const heir = db
+    .selectFrom('users')
+    .select('id')
+    .where('teamId', '=', teamId)
+    .orderBy('createdAt')
+    .limit(1);
+  await db
+    .updateTable('teams')
+    .set({ownerId: heir})
+    .where('ownerId', '=', id)
+    .execute();
+  await db.deleteFrom('teams').where('ownerId', 'is', null).execute();
+}
+
+async function retirePro(services, pro) {
+  const {db} = services;
+  for (const table of ['rules', 'invites'])
+    await db.deleteFrom(table).where('proId', '=', pro.id).execute();
+  const caseload = await db
+    .selectFrom('careTeam')
+    .select('clientId')
+    .where('proId', '=', pro.id)
+    .orderBy('clientId')
+    .execute();
+  for (const {clientId} of caseload)
+    await leaveCareTeam(services, pro.id, clientId);
+  if (pro.teamId) await leaveTeam(services, pro);
+}
+
+/** Closes the account at once. erasure.js removes its data when the time is up. */
+export const requestDeletion = (outer, user) =>
+  inTransaction(outer, async (services) => {
+    const ended = await endSessions(services, 'userId', '=', user.id);
+    const leaver = await services.db
+      .updateTable('users')
+      .set({
+        deletionRequestedAt: services.clock.now(),
+        endedTokenHashes: ended.map(({tokenHash}) => tokenHash),
+      })
+      .where('id', '=', user.id)
+      .where('deletionRequestedAt', 'is', null)
+      .returningAll()
+      .executeTakeFirst();
+    if (!leaver) return;
+    await (user.role === 'pro' ? retirePro : retireClient)(services, user);
+    await sendLater(services, leaver.email, deletionEmail(leaver));
+  });

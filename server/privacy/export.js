@@ -1,0 +1,72 @@
+import {ZipArchive} from 'archiver';
+import {CompiledQuery} from 'kysely';
+import {fileOf} from '../media/folder.js';
+import {rateLimit} from '../rateLimits.js';
+import {ACCOUNT, PRACTICE, RECORD} from './exportContents.js';
+
+const downloads = rateLimit({
+  name: 'exports',
+  points: 30,
+  seconds: 3600,
+  message: 'The limit is 30 downloads an hour.',
+});
+
+const READ_ME = `Records from Stepwell
+
+Each .json file lists one kind of record, and opens in a text editor or a web
+browser. Times are in UTC and loads are in kilograms. Photos and videos are in
+the media folder, under the names that the records give them.
+
+These files may hold health information, so keep them somewhere safe.
+`;
+
+const findUploads = ({db}, urls) =>
+  db
+    .selectFrom('media')
+    .select('url')
+    .where((row) => row('url', '=', row.fn.any(row.val(urls))))
+    .execute();
+
+async function readFiles({db}, queries, id) {
+  const files = {};
+  for (const [name, query] of Object.entries(queries))
+    files[name] = (await db.executeQuery(CompiledQuery.raw(query, [id]))).rows;
+  return files;
+}
+
+/** A stream of these files' rows, and of the uploads that they name. */
+async function zipOf(services, files) {
+  const {log} = services;
+  const zip = new ZipArchive();
+  zip.on('warning', (err) =>
+    log.error({err}, 'A file is missing from MEDIA_DIR'),
+  );
+  zip.append(READ_ME, {name: 'README.txt'});
+
+  const urls = new Set();
+  for (const [name, rows] of Object.entries(files)) {
+    zip.append(JSON.stringify(rows, null, 2), {name: `${name}.json`});
+    for (const {mediaUrl} of rows) if (mediaUrl) urls.add(mediaUrl);
+  }
+  for (const {url} of await findUploads(services, [...urls]))
+    zip.file(fileOf(services, url), {name: url, store: true});
+
+  // It settles only once the caller has read the stream, which gets the error too.
+  zip.finalize().catch((err) => log.error({err}, 'A download broke off'));
+  return zip;
+}
+
+export async function exportOwnData(services, user) {
+  await downloads.spend(services, user.id);
+  return zipOf(services, {
+    ...(await readFiles(services, ACCOUNT, user.id)),
+    ...(user.role === 'pro'
+      ? await readFiles(services, PRACTICE, user.id)
+      : await readFiles(services, RECORD, user.clientId)),
+  });
+}
+
+export async function exportRecord(services, pro, clientId) {
+  await downloads.spend(services, pro.id);
+  return zipOf(services, await readFiles(services, RECORD, clientId));
+}
