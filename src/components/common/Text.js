@@ -29,7 +29,7 @@ export default function Text({
       {...(heading && {role: 'heading', 'aria-level': heading})}
       {...props}
       style={[
-        !inherits && [styles.body, onBrand ? styles.onBrand : styles.ink],
+        !inherits && [styles.outermost, onBrand ? styles.onBrand : styles.ink],
         styles[variant],
         tone && {color: colors[tone]},
         weight && {fontWeight: weights[weight]},
@@ -44,6 +44,8 @@ export default function Text({
 
 const useStyles = makeStyles(({colors, type}) => ({
   ...type,
+  // A browser otherwise lets one long word push out of its row.
+  outermost: {...type.body, minWidth: 0},
   ink: {color: colors.ink},
   onBrand: {color: colors.onPrimary},
 }));
