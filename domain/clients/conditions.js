@@ -4,7 +4,7 @@ import conditionList from './conditionList.js';
 
 const SIDE_DIGITS = {right: '1', left: '2'};
 
-export const CONDITIONS = conditionList.flatMap(([code, title, also = '']) =>
+const CONDITIONS = conditionList.flatMap(([code, title, also = '']) =>
   code.includes('_')
     ? Object.entries(SIDE_DIGITS).map(([side, digit]) => ({
         code: code.replace('_', digit),

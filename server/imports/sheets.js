@@ -1,9 +1,11 @@
 import {once} from 'node:events';
 import {Worker} from 'node:worker_threads';
 import Papa from 'papaparse';
+import {peopleIn} from '../../domain/clients/importing.js';
 import {invalid} from '../errors.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+const HEADER_WITHIN_ROWS = 50;
 
 export const badFile = (file) => invalid({file}, 'unreadable_file');
 
@@ -33,22 +35,17 @@ function textOf(bytes) {
   }
 }
 
-// A title above the header misleads Papa Parse's own guess, so the header decides.
-function separatorOf(text) {
-  const header = text
-    .split('\n')
-    .filter((line) => /mail/i.test(line) && !line.includes('@'))
-    .join('');
-  const count = (separator) => header.split(separator).length;
-  return SEPARATORS.toSorted((a, b) => count(b) - count(a))[0];
-}
-
 function readCsv(bytes) {
   const text = textOf(bytes).replace(/\r+\n?/g, '\n');
-  const {data, errors} = Papa.parse(text, {delimiter: separatorOf(text)});
-  if (errors.length > 0) {
+  const parse = (delimiter, preview) => Papa.parse(text, {delimiter, preview});
+  // A title above the header misleads Papa Parse's own guess, so the header decides.
+  const {data, errors} = parse(
+    SEPARATORS.find((each) => peopleIn(parse(each, HEADER_WITHIN_ROWS).data)),
+  );
+  const unclosed = errors.find(({type}) => type === 'Quotes');
+  if (unclosed) {
     throw badFile(
-      `Row ${errors[0].row + 1} has a quotation mark that isn’t closed. Remove it and choose the file again.`,
+      `Row ${unclosed.row + 1} has a quotation mark that isn’t closed. Remove it and choose the file again.`,
     );
   }
   return [{table: data}];
