@@ -1,16 +1,34 @@
+import ClientRules from '../../../components/ClientRules/index.js';
+import {Columns} from '../../../components/index.js';
 import InviteCard from '../../../components/InviteCard/index.js';
+import ProgrammeCard from '../../../components/ProgrammeCard/index.js';
+import RecentLogs from '../../../components/RecentLogs/index.js';
+import {useWide} from '../../../hooks/index.js';
 import AttentionNotices from './AttentionNotices.js';
 import ProfileCard from './ProfileCard.js';
 import StatusNotice from './StatusNotice.js';
 import TabPage from './TabPage.js';
 
 export default function Overview({client}) {
+  const wide = useWide();
+  const profile = <ProfileCard client={client} />;
+
   return (
     <TabPage clientId={client.id}>
       <StatusNotice client={client} />
       <AttentionNotices client={client} />
       {client.status === 'invited' && <InviteCard client={client} />}
-      <ProfileCard client={client} />
+      <Columns>
+        <>
+          {!wide && profile}
+          <ProgrammeCard client={client} />
+          <RecentLogs clientId={client.id} />
+        </>
+        <>
+          {wide && profile}
+          <ClientRules clientId={client.id} />
+        </>
+      </Columns>
     </TabPage>
   );
 }
