@@ -12,7 +12,7 @@ import {openDemo} from './server/demoDatabase.js';
 import devRoutes from './server/devRoutes.js';
 import {startInbox} from './server/inbox.js';
 import liveApp from './server/liveApp.js';
-import {createPushRecorder} from './server/pushRecorder.js';
+import {createPushRecorder, pushRelay} from './server/pushRecorder.js';
 import testLogins from './server/testLogins.js';
 
 const {DEV_HOST, PORT} = process.env;
@@ -45,6 +45,7 @@ await runServer(async () => {
   const app = await buildApp(services);
   await app.register(testLogins);
   await app.register(devRoutes, {inbox});
+  await app.register(pushRelay);
   await app.register(liveApp);
   await openDemo(app);
   await listen(app, {

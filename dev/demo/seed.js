@@ -53,4 +53,5 @@ export async function seedDemo(app) {
   clock.offsetMs = 0;
   await db.deleteFrom('sessions').execute();
   await db.deleteFrom('notifications').execute();
+  await db.deleteFrom('notifications').execute();
 }

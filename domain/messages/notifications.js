@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq.js';
 import {ERASURE_DAYS} from '../accounts/rules.js';
 import {addDays, dateIn, instantAt, MINUTE, timeIn} from '../dates.js';
 
@@ -77,6 +78,13 @@ export function wordingOf(notification) {
   const {title, body, link} = KINDS[notification.kind];
   return {title, body: body(notification), link: link(notification)};
 }
+
+export const togglesFor = (role) =>
+  uniq(
+    Object.values(KINDS).flatMap(
+      ({roles, toggle}) => (roles.includes(role) && toggle) || [],
+    ),
+  );
 
 /** A kind with no toggle is always wanted. */
 export const wants = (settings, channel, kind) =>

@@ -9,6 +9,7 @@ import {useColors} from '../assets/styles/index.js';
 import AccountOffers from '../components/AccountOffers/index.js';
 import {useDevice} from '../hooks/index.js';
 import {openTab} from './Frame.js';
+import PushLinks from './PushLinks.js';
 import RootStack from './RootStack.js';
 import routes from './routes/index.js';
 import {usePreload} from './screenCode.js';
@@ -84,6 +85,7 @@ export default function Navigator({user, bookmark}) {
     >
       <RootStack siteMap={siteMap} />
       {user && <AccountOffers user={user} />}
+      {user && <PushLinks siteMap={siteMap} />}
     </NavigationContainer>
   );
 }

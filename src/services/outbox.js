@@ -4,7 +4,7 @@ const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
 
 /** Doubles each time, with jitter so that devices don't all return at once. */
-const backoff = (failures) =>
+export const backoff = (failures) =>
   Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) *
   (0.75 + Math.random() / 4);
 

@@ -1,8 +1,9 @@
 import logs from './logs/background.js';
 import messages from './messages/background.js';
+import notifications from './notifications/background.js';
 
 /**
  * What subjects do while someone is signed in, whichever screen is open:
  * `{slices, outbox, start, beforeSignOut}`, all optional. See docs/app.md.
  */
-export default [logs, messages];
+export default [logs, messages, notifications];

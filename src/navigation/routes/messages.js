@@ -1,1 +1,26 @@
-export default [];
+import {mdiMessageOutline} from '@mdi/js';
+import {useUnreadTotal} from '../../store/messages/api.js';
+
+const who = ['pro', 'client'];
+
+export default [
+  {
+    name: 'Messages',
+    path: 'messages',
+    who,
+    icon: mdiMessageOutline,
+    useBadge: useUnreadTotal,
+    paneHint: 'messages.chooseThread',
+    preload: true,
+    screen: () => import('../../screens/Messages/index.js'),
+  },
+  {
+    name: 'Thread',
+    path: 'messages/:threadId',
+    who,
+    tab: 'Messages',
+    pane: true,
+    preload: true,
+    screen: () => import('../../screens/Thread/index.js'),
+  },
+];

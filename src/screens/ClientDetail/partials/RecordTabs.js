@@ -1,7 +1,8 @@
-import {mdiCalendarCheckOutline} from '@mdi/js';
+import {mdiCalendarCheckOutline, mdiMessageOutline} from '@mdi/js';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {useTabNavigator} from '../../../components/index.js';
+import ThreadView from '../../../components/ThreadView/index.js';
 import Overview from './Overview.js';
 
 const Tabs = createBottomTabNavigator();
@@ -11,6 +12,12 @@ const TABS = [
     name: 'ClientOverview',
     icon: mdiCalendarCheckOutline,
     render: (client) => <Overview client={client} />,
+  },
+  {
+    name: 'ClientMessages',
+    icon: mdiMessageOutline,
+    badge: (client) => client.unreadCount,
+    render: (client) => <ThreadView threadId={client.threadId} />,
   },
 ];
 

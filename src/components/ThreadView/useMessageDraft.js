@@ -1,0 +1,15 @@
+import {useDraft} from '../../hooks/index.js';
+import {keyOfThread} from '../../store/messages/unsent.js';
+
+const EMPTY = {text: '', photo: null};
+
+/** `[{text, photo}, change]`. An empty draft isn't kept, so it never counts as unsaved work. */
+export function useMessageDraft(threadId) {
+  const [draft = EMPTY, setDraft] = useDraft(keyOfThread(threadId));
+  const change = (changes) =>
+    setDraft((before = EMPTY) => {
+      const next = {...before, ...changes};
+      return next.text || next.photo ? next : undefined;
+    });
+  return [draft, change];
+}

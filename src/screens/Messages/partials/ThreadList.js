@@ -1,0 +1,70 @@
+import {mdiMagnify, mdiMessageOutline} from '@mdi/js';
+import {useNavigation} from '@react-navigation/native';
+import orderBy from 'lodash/orderBy.js';
+import partition from 'lodash/partition.js';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {matcherFor} from '../../../../domain/search.js';
+import {EmptyState, List} from '../../../components/index.js';
+import ThreadRow from './ThreadRow.js';
+
+const renderRow = ({item}) => <ThreadRow thread={item} />;
+
+function NoThreads({isSearching}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return isSearching ? (
+    <EmptyState
+      icon={mdiMagnify}
+      title={t('messages.noMatch.title')}
+      message={t('messages.noMatch.message')}
+    />
+  ) : (
+    <EmptyState
+      icon={mdiMessageOutline}
+      title={t('messages.noThreads.title')}
+      message={t('messages.noThreads.message')}
+      action={{
+        title: t('messages.noThreads.action'),
+        onPress: () => navigation.navigate('InviteClient'),
+      }}
+    />
+  );
+}
+
+export default function ThreadList({threads, search, header, onRefresh}) {
+  const {t} = useTranslation();
+  const sections = useMemo(() => {
+    const matches = matcherFor(search);
+    const [started, silent] = partition(
+      threads.filter(({clientName}) => matches(clientName)),
+      'lastMessage',
+    );
+    return [
+      // A morning's automatic reminders don't bury what people wrote.
+      {
+        key: 'started',
+        data: orderBy(
+          started,
+          ({lastWrittenAt}) => lastWrittenAt ?? '',
+          'desc',
+        ),
+      },
+      {
+        key: 'silent',
+        title: t('messages.noMessages'),
+        data: silent.filter(({clientStatus}) => clientStatus !== 'archived'),
+      },
+    ].filter(({data}) => data.length > 0);
+  }, [threads, search, t]);
+
+  return (
+    <List
+      sections={sections}
+      renderItem={renderRow}
+      onRefresh={onRefresh}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<NoThreads isSearching={search !== ''} />}
+    />
+  );
+}

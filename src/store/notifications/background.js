@@ -1,0 +1,3 @@
+import {keepTokenRegistered} from '../../services/pushGateway.js';
+
+export default {start: keepTokenRegistered};
