@@ -1,5 +1,6 @@
 import range from 'lodash/range.js';
 import sharp from 'sharp';
+import {SESSION_COOKIE} from '../../server/accounts/sessions.js';
 import {postMessages} from '../../server/messages/posting.js';
 import {DESK, expect, test} from '../support/browser.js';
 import {picture} from '../support/media.js';
@@ -67,13 +68,20 @@ test('Acceptance 9: a client’s text and photo reach the professional live, wit
   const release = await deploy();
   try {
     const {DATABASE_URL, MEDIA_DIR} = server.env;
-    const onOwnProcess = async () => ({
-      baseURL: `${(await release.start({DATABASE_URL, MEDIA_DIR})).url}/app/`,
-      ignoreHTTPSErrors: true,
-    });
-    const [first, second] = await Promise.all([onOwnProcess(), onOwnProcess()]);
-    const desk = await open(pro, 'clients', {...first, viewport: DESK});
-    const phone = await open(client, 'messages', second);
+    async function openOnOwnProcess({token}, address, options) {
+      const {url} = await release.start({DATABASE_URL, MEDIA_DIR});
+      const cookie = {name: `__Host-${SESSION_COOKIE}`, value: token, url};
+      return open(null, address, {
+        baseURL: `${url}/app/`,
+        ignoreHTTPSErrors: true,
+        storageState: {cookies: [cookie]},
+        ...options,
+      });
+    }
+    const [desk, phone] = await Promise.all([
+      openOnOwnProcess(pro, 'clients', {viewport: DESK}),
+      openOnOwnProcess(client, 'messages'),
+    ]);
     await expect(button(desk, /Sam Rivera/)).toBeVisible();
 
     await button(phone, 'Say hello').click();
