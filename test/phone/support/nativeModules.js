@@ -116,3 +116,9 @@ export const passkey = {
 };
 
 export const video = (props) => <View accessible {...props} />;
+
+export const dateTimePicker = {
+  __esModule: true,
+  default: (props) => <View {...props} />,
+  DateTimePickerAndroid: {open: jest.fn()},
+};

@@ -7,11 +7,10 @@ import {Platform} from 'react-native';
 /** Opens the date or time field with this label, picks `date`, and gives the picker's props. */
 export async function pickInField(name, date) {
   const isSheet = Platform.OS === 'ios';
-  const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
   await userEvent.press(screen.getByRole('button', {name}));
   const picker = isSheet
     ? screen.UNSAFE_getByType(DateTimePicker).props
-    : dialog.mock.lastCall[0];
+    : DateTimePickerAndroid.open.mock.lastCall[0];
   await act(async () => picker.onValueChange({}, date));
   if (isSheet)
     await userEvent.press(screen.getByRole('button', {name: 'Done'}));

@@ -30,6 +30,9 @@ jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   ...mockOf('imagePicker'),
 }));
+jest.mock('@react-native-community/datetimepicker', () =>
+  mockOf('dateTimePicker'),
+);
 jest.mock('@react-native-community/netinfo', () => mockOf('netInfo'));
 jest.mock('expo-clipboard', () => mockOf('clipboard'));
 jest.mock('expo-crypto', () => mockOf('crypto'));
