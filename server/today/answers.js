@@ -53,11 +53,9 @@ export const planAnswer = z.object({
       ...version,
       authorName: z.string().nullable(),
       workouts: z.array(
-        workoutAnswer
-          .omit({items: true})
-          .extend({
-            itemList: z.number().describe('Its items’ place in itemLists'),
-          }),
+        workoutAnswer.omit({items: true}).extend({
+          itemList: z.number().describe('Its items’ place in itemLists'),
+        }),
       ),
       itemLists: z.array(workoutAnswer.shape.items),
     }),

@@ -84,16 +84,14 @@ test('when another tab signs someone else in, this one drops the first user and 
   const page = await open(first, 'exercises/new');
   await nameField(page).fill('Private stretch');
 
-  await page
-    .context()
-    .addCookies([
-      {
-        name: SESSION_COOKIE,
-        value: second.token,
-        url: server.url,
-        httpOnly: true,
-      },
-    ]);
+  await page.context().addCookies([
+    {
+      name: SESSION_COOKIE,
+      value: second.token,
+      url: server.url,
+      httpOnly: true,
+    },
+  ]);
   await press(page, 'Save exercise');
   await tab(page, 'Settings').click();
   await expect(page.getByText('Jonas Berg')).toBeVisible();
