@@ -1,5 +1,7 @@
+import {readFile} from 'node:fs/promises';
 import {DESK, expect, PHONE, test} from '../support/browser.js';
 import {fixture, picture} from '../support/media.js';
+import {pagesOf} from '../support/pdf.js';
 import {addExercise, addProgramme} from '../support/records.js';
 
 const button = (page, name) => page.getByRole('button', {name, exact: true});
@@ -84,6 +86,11 @@ for (const [size, viewport] of Object.entries({phone: PHONE, desk: DESK})) {
   }) => {
     const page = await open(await server.addPro(), 'library', {viewport});
     await button(page, 'Add the starter set').click();
+    await expect(button(page, /^Ankle pump/)).toBeVisible();
+    await page.getByRole('tab', {name: 'Templates'}).click();
+    await expect(button(page, /Starting point/i)).toHaveCount(6);
+
+    await page.getByRole('tab', {name: 'Exercises'}).click();
     await page.getByRole('searchbox').fill('SQUAT');
     await expect(page.getByText('4 exercises')).toBeVisible();
     await filterBy(page, 'Measure', 'Reps');
@@ -153,4 +160,17 @@ test('unsaved work outlasts a reload and a lost connection, and leaving asks fir
 
   await button(page, 'New exercise').click();
   await expect(field(page, 'Name')).toHaveValue('');
+});
+
+test('a client downloads their handout', async ({server, open}) => {
+  const pro = await server.addPro();
+  const client = await server.addClient(pro);
+  await addProgramme(pro, client);
+  const page = await open(client, 'programme');
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Download the programme as a PDF').click();
+  const [first] = await pagesOf(
+    await readFile(await (await downloading).path()),
+  );
+  expect(first).toContain('3 sets of 10 · 8 kg');
 });

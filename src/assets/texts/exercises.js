@@ -4,7 +4,10 @@ export default {
   edit: 'Edit exercise',
   save: 'Save exercise',
   saved: '“{{name}}” saved',
-  search: 'Search name or equipment',
+  search: {
+    exercises: 'Search name or equipment',
+    templates: 'Search templates',
+  },
   count_one: '1 exercise',
   count_other: '{{count}} exercises',
   anyMeasure: 'Any measure',

@@ -1,20 +1,29 @@
 import {mdiDumbbell, mdiPlus} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 import {Button, Column, EmptyState} from '../../../components/index.js';
+import {usePageScroll} from '../../../components/layout/page.js';
 import StarterButton from './StarterButton.js';
 
-export default function EmptyLibrary({onCreate}) {
+export default function EmptyLibrary({onCreate, onRefresh}) {
   const {t} = useTranslation();
+  const scrolling = usePageScroll({onRefresh});
   return (
-    <EmptyState
-      icon={mdiDumbbell}
-      title={t('exercises.empty.title')}
-      message={t('exercises.empty.message')}
-    >
-      <Column>
-        <Button icon={mdiPlus} title={t('exercises.new')} onPress={onCreate} />
-        <StarterButton variant="outline" />
-      </Column>
-    </EmptyState>
+    <ScrollView {...scrolling}>
+      <EmptyState
+        icon={mdiDumbbell}
+        title={t('exercises.empty.title')}
+        message={t('exercises.empty.message')}
+      >
+        <Column>
+          <Button
+            icon={mdiPlus}
+            title={t('exercises.new')}
+            onPress={onCreate}
+          />
+          <StarterButton variant="outline" />
+        </Column>
+      </EmptyState>
+    </ScrollView>
   );
 }
