@@ -1,4 +1,6 @@
 export default {
+  title: 'Notifications',
+  summary: 'Push, email and quiet hours',
   about: 'Tell me about',
   how: 'How and when',
   switches: {

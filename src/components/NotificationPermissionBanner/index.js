@@ -21,7 +21,7 @@ export default function NotificationPermissionBanner({inSettings}) {
     onPress: () =>
       openSettings
         ? openSettings('notifications')
-        : navigation.navigate('Settings'),
+        : navigation.navigate('Notifications'),
   };
   return (
     <Notice

@@ -23,4 +23,11 @@ export default [
     preload: true,
     screen: () => import('../../screens/Thread/index.js'),
   },
+  {
+    name: 'Notifications',
+    path: 'settings/notifications',
+    who,
+    tab: 'Settings',
+    screen: () => import('../../screens/Notifications/index.js'),
+  },
 ];

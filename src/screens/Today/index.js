@@ -11,6 +11,7 @@ import {
   Skeleton,
   Text,
 } from '../../components/index.js';
+import NotificationPermissionBanner from '../../components/NotificationPermissionBanner/index.js';
 import WeekStrip from '../../components/WeekStrip/index.js';
 import RefusedWork from '../../components/workout/RefusedWork.js';
 import SoreButton from '../../components/workout/SoreButton.js';
@@ -49,6 +50,7 @@ export default function Today() {
           </>
         )}
       </QueryState>
+      <NotificationPermissionBanner />
     </Column>
   );
 

@@ -1,4 +1,4 @@
-import {mdiEarth, mdiWeight} from '@mdi/js';
+import {mdiBellOutline, mdiEarth, mdiWeight} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {placeOf} from '../../../../domain/accounts/zones.js';
 import {useDeviceZone} from '../../../components/AccountOffers/useDeviceZone.js';
@@ -33,6 +33,12 @@ export default function Preferences({user}) {
   return (
     <Section title={t('accounts.settings.preferences')}>
       <Card list>
+        <SettingRow
+          icon={mdiBellOutline}
+          title={t('notifications.title')}
+          subtitle={t('notifications.summary')}
+          opens="Notifications"
+        />
         <SettingRow
           icon={mdiWeight}
           title={t('accounts.units.title')}
