@@ -43,6 +43,10 @@ export const RECORD = {
     select id, programme_id, programme_version, workout_id, workout_name, due_date,
       completed_at, entries, skips, effort, pain, comment, in_clinic, corrected_at
     from logs where client_id = $1 order by completed_at`,
+  measures: `
+    select name, unit, direction, target, criterion_stage, date, value
+    from measures m left join measure_values on measure_id = m.id
+    where client_id = $1 order by position, date`,
   'too-sore': `
     select reported_at, pain, comment from sore_reports
     where client_id = $1 order by reported_at`,

@@ -4,7 +4,7 @@ import {randomUUID} from 'node:crypto';
 import {addDays, addTime, dateIn, DAY} from '../../domain/dates.js';
 import {addPasskey} from './authenticator.js';
 import {uploadPhoto} from './media.js';
-import {addExercise, addProgramme, logOf} from './records.js';
+import {addExercise, addMeasure, addProgramme, logOf} from './records.js';
 import {uniqueEmail} from './server.js';
 import {emailedCode, proveEmail} from './signIn.js';
 import {say} from './sockets.js';
@@ -82,6 +82,14 @@ async function train({clock}, {pro, client, programme}) {
   return {log};
 }
 
+async function recordMeasure(server, {pro, client}) {
+  const measure = await addMeasure(pro, client, {
+    name: `${CLIENT_MARK} flexion`,
+    firstValue: 90,
+  });
+  return {measure, value: measure.values[0]};
+}
+
 async function followUp({clock, runJobs}, {pro, client}) {
   const rule = await pro.post('/rules', {
     type: 'inactivity',
@@ -154,6 +162,7 @@ export async function useEveryFeature(server) {
     makePeople,
     prescribe,
     train,
+    recordMeasure,
     followUp,
     talk,
     invite,

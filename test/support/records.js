@@ -66,3 +66,14 @@ export function logOf(programme, dueDate, fields) {
     ...fields,
   };
 }
+
+/** Knee flexion with a target of 120°, unless `fields` override it. */
+export const addMeasure = (pro, {clientId}, fields) =>
+  pro.post(`/clients/${clientId}/measures`, {
+    preset: 'kneeFlexion',
+    name: 'Knee flexion',
+    unit: '°',
+    direction: 'higher',
+    target: 120,
+    ...fields,
+  });
