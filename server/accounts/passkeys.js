@@ -6,7 +6,7 @@ import {
 } from '@simplewebauthn/server';
 import {addTime, MINUTE} from '../../domain/dates.js';
 import {conflict, forbidden, Refusal} from '../errors.js';
-import {sendLater} from '../mail/send.js';
+import {queueEmail} from '../mail/send.js';
 import {androidOrigins} from './associations.js';
 import {passkeyAddedEmail} from './emails.js';
 import {requireProof} from './proof.js';
@@ -95,7 +95,7 @@ export async function addPasskey(services, user, {deviceName, ...response}) {
     .executeTakeFirstOrThrow(() =>
       conflict('passkey_exists', 'This passkey has already been added.'),
     );
-  await sendLater(services, user.email, passkeyAddedEmail);
+  await queueEmail(services, user, passkeyAddedEmail);
   return passkey;
 }
 

@@ -4,7 +4,7 @@ import {mayBePro} from '../../domain/accounts/rules.js';
 import {inTransaction} from '../database/transaction.js';
 import {invalid} from '../errors.js';
 import {announceChange} from '../live/announce.js';
-import {sendLater} from '../mail/send.js';
+import {queueEmail} from '../mail/send.js';
 import {sendCode, spendCode} from './codes.js';
 import {emailChangedEmail} from './emails.js';
 import {requireProof} from './proof.js';
@@ -41,11 +41,18 @@ export async function askToChangeEmail(services, user, email) {
   await sendCode(services, {email, userId: user.id, purpose: 'newEmail'});
 }
 
+const recordPreviousEmail = ({db, clock}, user) =>
+  db
+    .insertInto('previousEmails')
+    .values({userId: user.id, email: user.email, replacedAt: clock.now()})
+    .execute();
+
 export async function changeEmail(outside, user, {email, code}) {
   await spendCode(outside, {email, code, userId: user.id, purpose: 'newEmail'});
   try {
     return await inTransaction(outside, async (services) => {
-      await sendLater(services, user.email, emailChangedEmail(email));
+      await queueEmail(services, user, emailChangedEmail(email));
+      await recordPreviousEmail(services, user);
       return saveAccount(services, user, {email});
     });
   } catch (error) {

@@ -1,4 +1,4 @@
-import {hash, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {prepared} from '../database/prepared.js';
 import {Refusal} from '../errors.js';
 import {enqueue} from '../jobs/queue.js';
@@ -21,21 +21,22 @@ export async function sendNow(services, to, content) {
   }
 }
 
-const keyPrefixOf = (to) => `${hash('sha256', to)}:`;
-
-/** For a notice: it goes once the transaction commits, and is retried. */
-export const sendLater = (services, to, content) =>
+/**
+ * Queues a notice to `user.email`; it is sent after the transaction commits, with
+ * retries. The job key starts with `user.id`, which outlives a change of address.
+ */
+export const queueEmail = (services, user, content) =>
   enqueue(
     services,
     'sendEmail',
-    {to, content},
-    {key: keyPrefixOf(to) + randomUUID()},
+    {to: user.email, content},
+    {key: `${user.id}:${randomUUID()}`},
   );
 
-const removeQueued = prepared(`
+const deleteJobsByKeyPrefix = prepared(`
   select from graphile_worker.complete_jobs(array(
     select id from graphile_worker.jobs
-    where task_identifier = 'sendEmail' and (starts_with(key, $1) or attempts >= max_attempts)))`);
+    where task_identifier = 'sendEmail' and starts_with(key, $1)))`);
 
-/** Also drops every email that was given up on, as one to another address may name this one. */
-export const cancelEmailsTo = ({db}, to) => removeQueued(db, keyPrefixOf(to));
+export const cancelQueuedEmails = ({db}, userId) =>
+  deleteJobsByKeyPrefix(db, `${userId}:`);

@@ -20,6 +20,14 @@ create table users (
 create index on users (deletion_requested_at)
   where deletion_requested_at is not null;
 
+-- Lets erasure find invites that were addressed to a user's earlier email.
+create table previous_emails (
+  user_id uuid not null references users on delete cascade,
+  email text not null,
+  replaced_at timestamptz not null
+);
+create index on previous_emails (user_id);
+
 create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,

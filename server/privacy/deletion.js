@@ -3,7 +3,7 @@ import {endSessions} from '../accounts/sessions.js';
 import {archiveClient} from '../clients/archiving.js';
 import {changeRecord} from '../clients/records.js';
 import {inTransaction} from '../database/transaction.js';
-import {sendLater} from '../mail/send.js';
+import {queueEmail} from '../mail/send.js';
 import {notify} from '../notifications/notify.js';
 import {deletionEmail} from './notices.js';
 
@@ -89,5 +89,5 @@ export const requestDeletion = (outer, user) =>
       .executeTakeFirst();
     if (!leaver) return;
     await (user.role === 'pro' ? retirePro : retireClient)(services, user);
-    await sendLater(services, leaver.email, deletionEmail(leaver));
+    await queueEmail(services, leaver, deletionEmail(leaver));
   });

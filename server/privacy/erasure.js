@@ -4,9 +4,15 @@ import {ERASURE_DAYS} from '../../domain/accounts/rules.js';
 import {addTime, DAY} from '../../domain/dates.js';
 import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
-import {cancelEmailsTo} from '../mail/send.js';
+import {cancelQueuedEmails} from '../mail/send.js';
 
 const KEYED_BY_EMAIL = ['emailCodes', 'signups'];
+
+// A record created after replaced_at may be for the address's next owner.
+const deleteRecordsOfPreviousEmails = prepared(`
+  delete from clients using previous_emails previous
+  where previous.user_id = $1 and clients.user_id is null
+    and clients.email = previous.email and clients.created_at <= previous.replaced_at`);
 
 const deleteAbandonedRecords = prepared(`
   delete from clients
@@ -30,10 +36,11 @@ async function eraseUser(services, {id, email, role}) {
   }
   // By address, to take in records from invites that they never accepted.
   await db.deleteFrom('clients').where('email', '=', email).execute();
+  await deleteRecordsOfPreviousEmails(db, id);
   await db.deleteFrom('users').where('id', '=', id).execute();
   for (const table of KEYED_BY_EMAIL)
     await db.deleteFrom(table).where('email', '=', email).execute();
-  await cancelEmailsTo(services, email);
+  await cancelQueuedEmails(services, id);
 }
 
 /** Erases everyone whose time is up. Their files go in the media step that follows. */

@@ -8,7 +8,8 @@ const IN_CARE = '(select client_id from care_team where pro_id = $1)';
 export const ACCOUNT = {
   account: `
     select id, email, name, role, tz, units, clinic_name, clinic_phone,
-      notification_settings, away_notice, away_until, created_at
+      notification_settings, away_notice, away_until, created_at,
+      array(select email from previous_emails where user_id = $1 order by replaced_at) as previous_emails
     from users where id = $1`,
   devices: `
     select device_name, created_at, last_used_at

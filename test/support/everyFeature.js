@@ -52,6 +52,28 @@ async function prescribe(server, {pro, client}) {
   return {exercise, unused, programme};
 }
 
+async function createTeam({db, clock}, {pro, colleague}) {
+  const team = await db
+    .insertInto('teams')
+    .values({name: 'Riverside', ownerId: pro.id, createdAt: clock.now()})
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await db
+    .updateTable('users')
+    .set({teamId: team.id})
+    .where('id', 'in', [pro.id, colleague.id])
+    .execute();
+}
+
+async function createTemplate(server, {pro, programme}) {
+  const template = await pro.post('/templates', {
+    ...programme,
+    title: `${PRO_MARK} template`,
+    shared: true,
+  });
+  return {template};
+}
+
 async function train({clock}, {pro, client, programme}) {
   const {clientId} = client;
   const entered = logOf(programme, programme.startDate, {
@@ -161,6 +183,8 @@ export async function useEveryFeature(server) {
   for (const step of [
     makePeople,
     prescribe,
+    createTeam,
+    createTemplate,
     train,
     recordMeasure,
     followUp,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import path from 'node:path';
-import {after, test} from 'node:test';
+import {after, before, describe, test} from 'node:test';
 import {addTime, DAY, HOUR} from '../../../domain/dates.js';
 import {
   CLIENT_MARK,
@@ -12,46 +12,39 @@ import {startServer} from '../../support/server.js';
 import {proveEmail} from '../../support/signIn.js';
 import {readEveryTable} from '../../support/tables.js';
 
-const server = await startServer();
-after(server.stop);
-const {clock, services} = server;
-
-const ABOUT_NOBODY =
+const TABLES_WITHOUT_USER_DATA =
   /^(migrations|sweep_state|rate_limits|graphile_worker\.(?!_private_jobs))/;
 
-const idOfUpload = (url) => path.parse(url).name;
+const getUploadId = (url) => path.parse(url).name;
 
-/** The tables that hold any of these texts, and 'MEDIA_DIR' if a file's name does. */
-async function placesWith(...traces) {
+const readAllStores = async (server) => ({
+  ...(await readEveryTable(server)),
+  MEDIA_DIR: await readdir(server.env.MEDIA_DIR, {recursive: true}),
+});
+
+/** Returns each table with a row that contains one of `traces`, and 'MEDIA_DIR' for a file name. */
+async function findStoresContaining(server, traces) {
   const pattern = new RegExp(traces.join('|'), 'i');
-  const places = {
-    ...(await readEveryTable(server)),
-    MEDIA_DIR: await readdir(server.env.MEDIA_DIR, {recursive: true}),
-  };
-  return Object.keys(places).filter((name) =>
-    places[name].some((row) => pattern.test(row)),
+  const stores = await readAllStores(server);
+  return Object.keys(stores).filter((name) =>
+    stores[name].some((row) => pattern.test(row)),
   );
 }
 
-async function runJobsAfter(ms) {
-  clock.moveTo(addTime(clock.now(), ms));
-  // Those who stay keep using the app meanwhile.
-  await server.db
-    .updateTable('sessions')
-    .set({lastUsedAt: clock.now()})
-    .execute();
-  await server.runJobs();
+async function runJobsAfter({clock, db, runJobs}, durationMs) {
+  clock.moveTo(addTime(clock.now(), durationMs));
+  // Keeps the remaining users' sessions within the idle timeout.
+  await db.updateTable('sessions').set({lastUsedAt: clock.now()}).execute();
+  await runJobs();
 }
 
-/** Leaves emails waiting in the job queue. */
-function stopMail(context) {
-  context.mock.method(services.log, 'error', () => {});
-  return context.mock.method(services.mailer, 'send', async () => {
-    throw new Error('The mail server is away');
-  });
+/** Makes every send fail, so that emails remain in the job queue. */
+function disableMailer({services}) {
+  services.log.level = 'silent';
+  services.mailer.send = () => Promise.reject(new Error('SMTP is unavailable'));
 }
 
-const tracesOfClient = ({client, programme, log, photos, codeForClient}) => [
+const getClientTraces = ({client, programme, log, photos, codeForClient}) => [
   `"${codeForClient}"`,
   CLIENT_MARK,
   client.id,
@@ -59,78 +52,126 @@ const tracesOfClient = ({client, programme, log, photos, codeForClient}) => [
   client.threadId,
   programme.id,
   log.id,
-  ...Object.values(photos).map(idOfUpload),
+  ...Object.values(photos).map(getUploadId),
 ];
 
-const tracesOfPro = ({pro, unused, photos, codeFromPro}) => [
+const getProTraces = ({pro, unused, template, photos, codeFromPro}) => [
   `"${codeFromPro}"`,
   PRO_MARK,
   pro.id,
   unused.id,
-  ...[unused.mediaUrl, photos.pro].map(idOfUpload),
+  template.id,
+  ...[unused.mediaUrl, photos.pro].map(getUploadId),
 ];
 
-test('a client is erased whole, 28 days after asking', async (context) => {
-  const made = await useEveryFeature(server);
-  const {pro, client, exercise} = made;
-  const traces = tracesOfClient(made);
-  const filled = await placesWith(...traces, ...tracesOfPro(made));
-  assert.deepEqual(
-    [...Object.keys(await readEveryTable(server)), 'MEDIA_DIR'].filter(
-      (name) => !filled.includes(name) && !ABOUT_NOBODY.test(name),
-    ),
-    [],
-    'Fill these in test/support/everyFeature.js, so that their erasure is tested.',
-  );
+// The markers are constants, so each suite needs its own database.
+describe('after a client is erased', () => {
+  let server, records, populatedStores;
+  before(async () => {
+    server = await startServer();
+    records = await useEveryFeature(server);
+    populatedStores = await findStoresContaining(server, [
+      ...getClientTraces(records),
+      ...getProTraces(records),
+    ]);
+    disableMailer(server);
+    await records.client.post('/me/deletion');
+    await runJobsAfter(server, 28 * DAY);
+  });
+  after(() => server.stop());
 
-  const outage = stopMail(context);
-  await client.post('/me/deletion');
-  await runJobsAfter(28 * DAY - HOUR);
-  assert.equal(
-    (await pro.get(`/clients/${client.clientId}`)).goals,
-    CLIENT_MARK,
-  );
+  test('the fixture had populated every store', async () => {
+    const unpopulatedStores = Object.keys(await readAllStores(server)).filter(
+      (name) =>
+        !populatedStores.includes(name) && !TABLES_WITHOUT_USER_DATA.test(name),
+    );
+    assert.deepEqual(
+      unpopulatedStores,
+      [],
+      'Populate these tables in test/support/everyFeature.js, so that their erasure is tested.',
+    );
+  });
 
-  await runJobsAfter(HOUR);
-  assert.deepEqual(await placesWith(...traces), []);
-  assert.equal((await pro.call('GET', exercise.mediaUrl)).status, 200);
+  test('no table, job or file holds a trace of the client', async () => {
+    const traces = getClientTraces(records);
+    assert.deepEqual(await findStoresContaining(server, traces), []);
+  });
 
-  // Nothing holds the professional's exercise now, so it goes when they do.
-  await pro.post('/me/deletion');
-  await runJobsAfter(28 * DAY);
-  assert.deepEqual(
-    await placesWith(exercise.id, idOfUpload(exercise.mediaUrl)),
-    [],
-  );
+  test('the prescribed exercise remains until its owner is erased too', async () => {
+    const {pro, exercise} = records;
+    assert.equal((await pro.call('GET', exercise.mediaUrl)).status, 200);
 
-  outage.mock.restore();
-  assert.ok((await proveEmail(server, client.email)).body.signupToken);
+    await pro.post('/me/deletion');
+    await runJobsAfter(server, 28 * DAY);
+    const traces = [exercise.id, getUploadId(exercise.mediaUrl)];
+    assert.deepEqual(await findStoresContaining(server, traces), []);
+  });
 });
 
-test('a professional is erased, and their client keeps programme, logs and exercises', async (context) => {
-  const made = await useEveryFeature(server);
-  const {pro, client, programme, log, exercise} = made;
-  stopMail(context);
-  await pro.post('/me/deletion');
-  await runJobsAfter(28 * DAY);
-  assert.deepEqual(await placesWith(...tracesOfPro(made)), []);
+describe('after a professional is erased', () => {
+  let server, records;
+  before(async () => {
+    server = await startServer();
+    records = await useEveryFeature(server);
+    disableMailer(server);
+    await records.pro.post('/me/deletion');
+    await runJobsAfter(server, 28 * DAY);
+  });
+  after(() => server.stop());
 
-  const {items} = await client.get(`/threads/${client.threadId}/messages`);
-  assert.deepEqual(
-    items.map(({senderName, text, imageUrl}) => [senderName, text, imageUrl]),
-    [
-      ['Deleted user', '', null],
-      [client.name, CLIENT_MARK, made.photos.client],
-      ['Deleted user', '', null],
-    ],
-  );
-  const kept = await client.get(`/programmes/${programme.id}`);
-  assert.deepEqual(kept.workouts, programme.workouts);
-  assert.equal((await client.get(`/logs/${log.id}`)).pain, 8);
-  for (const url of [
-    exercise.mediaUrl,
-    '/today',
-    `/programmes/${programme.id}/handout`,
-  ])
-    assert.equal((await client.call('GET', url)).status, 200, url);
+  test('no table, job or file holds a trace of the professional', async () => {
+    const traces = getProTraces(records);
+    assert.deepEqual(await findStoresContaining(server, traces), []);
+  });
+
+  test('their messages remain as empty “Deleted user” lines', async () => {
+    const {client} = records;
+    const {items} = await client.get(`/threads/${client.threadId}/messages`);
+    const proMessages = items
+      .filter(({senderId}) => senderId !== client.id)
+      .map(({senderName, text, imageUrl}) => ({senderName, text, imageUrl}));
+    const expected = {senderName: 'Deleted user', text: '', imageUrl: null};
+    // One was typed, and one was sent by a rule.
+    assert.deepEqual(proMessages, [expected, expected]);
+  });
+
+  test('their client keeps the programme, logs, exercises and own photos', async () => {
+    const {client, programme, log, exercise, photos} = records;
+    const {workouts} = await client.get(`/programmes/${programme.id}`);
+    assert.deepEqual(workouts, programme.workouts);
+    assert.equal((await client.get(`/logs/${log.id}`)).pain, 8);
+    for (const url of [
+      exercise.mediaUrl,
+      photos.client,
+      '/today',
+      `/programmes/${programme.id}/handout`,
+    ])
+      assert.equal((await client.call('GET', url)).status, 200, url);
+  });
+});
+
+describe('28 days after a deletion request', () => {
+  let server;
+  before(async () => (server = await startServer()));
+  after(() => server.stop());
+
+  test('the record is erased, and not an hour earlier', async () => {
+    const pro = await server.addPro();
+    const client = await server.addClient(pro);
+    const getRecordStatus = async () =>
+      (await pro.call('GET', `/clients/${client.clientId}`)).status;
+    await client.post('/me/deletion');
+
+    await runJobsAfter(server, 28 * DAY - HOUR);
+    assert.equal(await getRecordStatus(), 200);
+    await runJobsAfter(server, HOUR);
+    assert.equal(await getRecordStatus(), 403);
+  });
+
+  test('the email address can sign up again', async () => {
+    const pro = await server.addPro();
+    await pro.post('/me/deletion');
+    await runJobsAfter(server, 28 * DAY);
+    assert.ok((await proveEmail(server, pro.email)).body.signupToken);
+  });
 });
