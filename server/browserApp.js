@@ -26,6 +26,10 @@ export default async function browserApp(app) {
       immutable: true,
     }),
   );
+  // The worker's scope, /app, is wider than its own directory, /app/.
+  app.get('/app/sw.js', openPage, (request, reply) =>
+    reply.header('service-worker-allowed', '/app').sendFile('sw.js'),
+  );
   app.get('/app/*', openPage, (request, reply) => {
     const address = request.params['*'];
     const isFile = /^[\w-]+\.\w+$/.test(address);
