@@ -1,13 +1,15 @@
 import {mdiMinus, mdiPlus} from '@mdi/js';
 import clamp from 'lodash/clamp.js';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {TextInput, useWindowDimensions} from 'react-native';
 import {roundTo} from '../../../domain/numbers.js';
-import {makeStyles, useColors} from '../../assets/styles/index.js';
+import {makeStyles, sizes, useColors} from '../../assets/styles/index.js';
 import IconButton from '../common/IconButton.js';
 import {bindable} from './bindable.js';
 import Field, {useField} from './Field.js';
 import {useNumberText} from './useNumberText.js';
+
+const MIN_INPUT_WIDTH = 42;
 
 /** A number to type or to step. `aria-label` can say more than the label shown. */
 function Stepper({
@@ -24,6 +26,8 @@ function Stepper({
   const {t} = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const {fontScale} = useWindowDimensions();
+  const minWidth = 2 * sizes.target + MIN_INPUT_WIDTH * fontScale;
   const number = useNumberText({value, onChange, min, max, decimal, onBlur});
   const {field, frame, input} = useField({
     ...props,
@@ -44,20 +48,18 @@ function Stepper({
   );
 
   return (
-    <Field {...field} small frame={frame} style={[styles.stepper, field.style]}>
+    <Field {...field} small frame={frame} style={[{minWidth}, field.style]}>
       {stepButton('decrease', mdiMinus, -step, value <= min)}
-      <View style={styles.middle}>
-        <TextInput
-          selectTextOnFocus
-          value={number.text}
-          onChangeText={number.type}
-          inputMode={number.inputMode}
-          readOnly={props.disabled}
-          placeholderTextColor={colors.muted}
-          {...input}
-          style={styles.input}
-        />
-      </View>
+      <TextInput
+        selectTextOnFocus
+        value={number.text}
+        onChangeText={number.type}
+        inputMode={number.inputMode}
+        readOnly={props.disabled}
+        placeholderTextColor={colors.muted}
+        {...input}
+        style={styles.input}
+      />
       {stepButton('increase', mdiPlus, step, value >= max)}
     </Field>
   );
@@ -66,14 +68,11 @@ function Stepper({
 export default bindable(Stepper);
 
 const useStyles = makeStyles(({colors, radius, space, type}) => ({
-  stepper: {minWidth: 104},
   step: {borderRadius: radius.control},
-  middle: {flex: 1, alignItems: 'center', zIndex: 1},
   input: {
     ...type.strong,
-    width: '100%',
-    // With three across a phone, it reaches over the buttons' empty edges.
-    minWidth: 40,
+    flexGrow: 1,
+    width: 0,
     paddingHorizontal: 0,
     paddingVertical: space.md,
     textAlign: 'center',

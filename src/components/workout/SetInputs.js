@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {SET_LIMITS} from '../../../domain/logs/schema.js';
 import {fromKg, toKg} from '../../../domain/numbers.js';
 import {useFormat} from '../../hooks/index.js';
-import {Row, Stepper} from '../index.js';
+import {Stepper} from '../index.js';
 
 const STEPS = {reps: 1, seconds: 5, metres: 10};
 const LOAD_STEPS = {kg: 0.5, lb: 1};
@@ -13,7 +13,7 @@ export default function SetInputs({set, amounts, withLoad, onChange}) {
   const {units} = useFormat();
 
   return (
-    <Row wrap top style={styles.inputs}>
+    <>
       {amounts.map((field) => (
         <Stepper
           key={field}
@@ -37,11 +37,11 @@ export default function SetInputs({set, amounts, withLoad, onChange}) {
           style={styles.input}
         />
       )}
-    </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  inputs: {flex: 1},
-  input: {flexGrow: 1, flexBasis: 112},
+  // Outweighs the tick button, which grows only when it wraps onto its own line.
+  input: {flexGrow: 100, flexBasis: 130},
 });

@@ -40,7 +40,7 @@ export default function SetRow({
           )}
         </Row>
       )}
-      <Row style={open && styles.atBottom}>
+      <Row wrap={open} style={open && styles.atBottom}>
         {open ? (
           children
         ) : (
@@ -85,5 +85,5 @@ const useStyles = makeStyles(({colors, sizes, space}) => ({
   },
   values: {flex: 1},
   tick: {marginRight: space.xs},
-  openTick: {width: sizes.control, height: sizes.control},
+  openTick: {flexGrow: 1, width: sizes.control, height: sizes.control},
 }));

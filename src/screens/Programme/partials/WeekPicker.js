@@ -19,7 +19,7 @@ export default function WeekPicker({week, weeks, onWeek, ...strip}) {
   return (
     <View style={styles.band}>
       <Column gap="sm" style={page}>
-        <Row style={styles.arrows}>
+        <Row style={styles.fullBleed}>
           <IconButton
             icon={mdiChevronLeft}
             tone="accent"
@@ -45,7 +45,9 @@ export default function WeekPicker({week, weeks, onWeek, ...strip}) {
             onPress={() => onWeek(week + 1)}
           />
         </Row>
-        <Days {...strip} />
+        <View style={styles.fullBleed}>
+          <Days {...strip} />
+        </View>
       </Column>
     </View>
   );
@@ -58,6 +60,7 @@ const useStyles = makeStyles(({colors, space}) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  arrows: {marginHorizontal: -space.md},
+  // Seven days of 44 points need the page margins on a 320-point screen.
+  fullBleed: {marginHorizontal: -space.md},
   name: {flex: 1},
 }));
