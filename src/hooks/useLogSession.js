@@ -1,4 +1,4 @@
-import {useCallback, useState, useSyncExternalStore} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import uuid from 'react-native-uuid';
 import {
@@ -12,26 +12,9 @@ import {useToast} from './useOverlays.js';
 import {useServices} from './useServices.js';
 import {useUser} from './useSession.js';
 
-const WORKOUT_DRAFTS = 'workout/';
-
-export const workoutDraftKey = ({workoutId, dueDate}) =>
-  `${WORKOUT_DRAFTS}${dueDate}/${workoutId}`;
-
 // The id is made at the start, so that finishing twice can't make two logs.
 export const newSession = ({client}, prescription) =>
   startSession({...prescription, id: uuid.v4(), clientId: client.id, client});
-
-/** The sessions that a client began and hasn't finished. */
-export function useUnfinishedWorkouts() {
-  const {drafts} = useServices();
-  const keys = useSyncExternalStore(drafts.subscribe, () =>
-    drafts
-      .keys()
-      .filter((key) => key.startsWith(WORKOUT_DRAFTS))
-      .join(),
-  );
-  return keys ? keys.split(',').map((key) => drafts.get(key).about) : [];
-}
 
 /**
  * A session from domain/logs/session.js, stored from its first change on.

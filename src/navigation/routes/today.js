@@ -25,4 +25,12 @@ export default [
     preload: true,
     screen: () => import('../../screens/WorkoutPlayer/index.js'),
   },
+  {
+    name: 'SoreReport',
+    path: 'too-sore',
+    who: 'client',
+    tab: 'Today',
+    preload: true,
+    screen: () => import('../../screens/SoreReport/index.js'),
+  },
 ];

@@ -11,6 +11,7 @@ import {
   Skeleton,
   Text,
 } from '../../components/index.js';
+import InviteConsent from '../../components/InviteConsent/index.js';
 import NotificationPermissionBanner from '../../components/NotificationPermissionBanner/index.js';
 import WeekStrip from '../../components/WeekStrip/index.js';
 import RefusedWork from '../../components/workout/RefusedWork.js';
@@ -23,7 +24,7 @@ import ProgrammeNews from './partials/ProgrammeNews.js';
 import QuietDay from './partials/QuietDay.js';
 import Workouts from './partials/Workouts.js';
 
-export default function Today() {
+export default function Today({navigation}) {
   const {t} = useTranslation();
   const wide = useWide();
   const today = useToday();
@@ -35,6 +36,7 @@ export default function Today() {
   const body = (
     <Column>
       <RefusedWork />
+      <InviteConsent />
       <QueryState query={query} skeleton={<Skeleton rows={2} />}>
         {(plan) => (
           <>
@@ -46,7 +48,9 @@ export default function Today() {
             {day.kind !== 'archived' && (
               <ProgrammeNews plan={plan} today={today} />
             )}
-            {day.due.some(({log}) => !log) && <SoreButton />}
+            {day.due.some(({log}) => !log) && (
+              <SoreButton onPress={() => navigation.navigate('SoreReport')} />
+            )}
           </>
         )}
       </QueryState>

@@ -4,14 +4,14 @@ import {date} from '../../../domain/fields.js';
 import {prescriptionOn} from '../../../domain/today/prescription.js';
 import {EmptyState, QueryState, Screen} from '../../components/index.js';
 import {useDraft, useToday} from '../../hooks/index.js';
-import {workoutDraftKey} from '../../hooks/useLogSession.js';
+import {getWorkoutDraftKey} from '../../hooks/useUnfinishedWorkouts.js';
 import {usePlan} from '../../hooks/usePlan.js';
 import Player from './partials/Player.js';
 import Preview from './partials/Preview.js';
 
 /** A workout under way keeps its prescription. One from long ago has its version fetched. */
 function usePrescription({workoutId, dueDate}) {
-  const [draft] = useDraft(workoutDraftKey({workoutId, dueDate}));
+  const [draft] = useDraft(getWorkoutDraftKey({workoutId, dueDate}));
   const isDate = date.safeParse(dueDate).success;
   const findIn = ({currentData: plan}) =>
     draft?.about ??

@@ -1,38 +1,13 @@
 import {mdiUpdate} from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {lazy, Suspense, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {changesBetween} from '../../../../domain/programmes/changes.js';
-import {nearestWeek, recentSince} from '../../../../domain/schedule.js';
+import {recentSince} from '../../../../domain/schedule.js';
 import {recentUpdates, versionIn} from '../../../../domain/today/versions.js';
-import ChangeList from '../../../components/ChangeList/index.js';
-import {Column, Notice, Sheet, Text} from '../../../components/index.js';
-import {useFormat} from '../../../hooks/index.js';
+import {Notice} from '../../../components/index.js';
 
-function Update({plan, before, after}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const changes = changesBetween(
-    versionIn(plan, before),
-    versionIn(plan, after),
-    {
-      fromWeek: nearestWeek(after, after.publishedOn),
-    },
-  );
-
-  return (
-    <Column gap="sm">
-      <Text variant="strong" heading={2}>
-        {format.day(after.publishedOn)}
-      </Text>
-      {changes.length > 0 ? (
-        <ChangeList changes={changes} />
-      ) : (
-        <Text tone="muted">{t('today.update.nothing')}</Text>
-      )}
-    </Column>
-  );
-}
+// The change list depends on zod, which Today's first load doesn't otherwise need.
+const UpdateSheet = lazy(() => import('./UpdateSheet.js'));
 
 /** For a week after a programme is updated or replaced, says so. */
 export default function ProgrammeNews({plan, today}) {
@@ -67,16 +42,15 @@ export default function ProgrammeNews({plan, today}) {
       {notice(t('today.update.message'), t('today.update.see'), () =>
         setOpen(true),
       )}
-      <Sheet
-        visible={open}
-        title={t('today.update.title')}
-        subtitle={current.title}
-        onClose={() => setOpen(false)}
-      >
-        {updates.map((update) => (
-          <Update key={update.after.publishedOn} plan={plan} {...update} />
-        ))}
-      </Sheet>
+      <Suspense>
+        <UpdateSheet
+          visible={open}
+          subtitle={current.title}
+          plan={plan}
+          updates={updates}
+          onClose={() => setOpen(false)}
+        />
+      </Suspense>
     </>
   );
 }

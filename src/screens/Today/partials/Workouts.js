@@ -9,8 +9,8 @@ import {useOpenWorkout} from '../../../components/workout/useOpenWorkout.js';
 import {useFormat} from '../../../hooks/index.js';
 import {
   useUnfinishedWorkouts,
-  workoutDraftKey,
-} from '../../../hooks/useLogSession.js';
+  getWorkoutDraftKey,
+} from '../../../hooks/useUnfinishedWorkouts.js';
 import WorkoutCard from './WorkoutCard.js';
 
 /** Whatever was begun on any day, then what is still to do today, then what is done. */
@@ -49,7 +49,7 @@ export default function Workouts({plan, due, today}) {
 
   return [
     ...unfinished.map((about) =>
-      card(workoutDraftKey(about), about, {
+      card(getWorkoutDraftKey(about), about, {
         targets: about.targets,
         begun: true,
       }),

@@ -39,6 +39,11 @@ export default function FinishStep({
     navigation.navigate('Today');
   }
 
+  function openSoreReport() {
+    discard();
+    navigation.replace('SoreReport');
+  }
+
   async function askToDiscard() {
     const agreed = await confirm({
       title: t('today.finish.discardTitle'),
@@ -82,7 +87,7 @@ export default function FinishStep({
           title={t('today.finish.emptyTitle')}
           message={t('today.finish.emptyMessage')}
         >
-          <SoreButton onReported={leave} />
+          <SoreButton onPress={openSoreReport} />
         </EmptyState>
       )}
     </Screen>

@@ -2,17 +2,14 @@ import {useEffect} from 'react';
 import {lastTimeOf} from '../../../../domain/today/plan.js';
 import {exercisesOf} from '../../../../domain/today/prescription.js';
 import {useDevice} from '../../../hooks/index.js';
-import {
-  newSession,
-  useLogSession,
-  workoutDraftKey,
-} from '../../../hooks/useLogSession.js';
+import {newSession, useLogSession} from '../../../hooks/useLogSession.js';
+import {getWorkoutDraftKey} from '../../../hooks/useUnfinishedWorkouts.js';
 import ExerciseStep from './ExerciseStep.js';
 import FinishStep from './FinishStep.js';
 
 export default function Player({plan, prescription}) {
   const {keepAwake} = useDevice();
-  const entry = useLogSession(workoutDraftKey(prescription), () => ({
+  const entry = useLogSession(getWorkoutDraftKey(prescription), () => ({
     ...newSession(plan, prescription),
     // For an exercise that a later version drops while this one is under way.
     exercises: exercisesOf(plan, prescription.targets),
