@@ -103,6 +103,8 @@ export function createFormat({t, locale, units, tz, now}) {
     day,
     ago,
     dayTime: (instant, options) => `${day(instant, options)} ${time(instant)}`,
+    dayAndMonth: (value) =>
+      dateFormat(languageTag, DATE_STYLES.short).format(new Date(value)),
     dateRange: (from, to) => `${date(from, 'short')} – ${date(to, 'short')}`,
     number,
     percent: (value) =>
