@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import {createCamera} from './camera/index.js';
+import {ChatInput} from './ChatInput.js';
 import {createCredentials} from './credentials.js';
 import {DateInput, TimeInput} from './DateTimeInputs.js';
 import {namePhone, readLocale} from './facts.js';
@@ -62,6 +63,7 @@ export function createPhoneDevice({
     Root: createRoot(CameraHost),
     KeyboardAvoider,
     FormScroll,
+    ChatInput,
     DateInput,
     TimeInput,
     ...createMediaViews(server),

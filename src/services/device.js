@@ -56,6 +56,8 @@ import {createContext} from 'react';
  *   Root                      wraps the app, inside its theme and texts
  *   KeyboardAvoider           {style}; a View that shrinks above the keyboard
  *   FormScroll                a ScrollView that keeps the focused field in sight
+ *   ChatInput                 a multiline TextInput that resizes to its text; only a
+ *                             desktop browser calls onSubmitEditing, on Enter
  *   DateInput                 {value, onChange, label, placeholder, min, max, clearable,
  *                             disabled, style}; 'YYYY-MM-DD' or null; style is a TextInput's
  *   TimeInput                 the same with 'HH:MM', and no min or max

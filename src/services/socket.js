@@ -22,6 +22,7 @@ export function createSocket({
 }) {
   const requests = new Map();
   const unsent = [];
+  const readyWaiters = [];
   let line = null;
   let ready = false;
   let stopped = false;
@@ -51,6 +52,7 @@ export function createSocket({
     stopWaiting();
     requests.forEach(({reject}) => reject(unreachable()));
     requests.clear();
+    readyWaiters.splice(0).forEach(({reject}) => reject(unreachable()));
     after(retryDelay(failures++), check);
   }
 
@@ -86,6 +88,7 @@ export function createSocket({
     failures = 0;
     unsent.splice(0).forEach(write);
     requests.forEach(({frame}) => write(frame));
+    readyWaiters.splice(0).forEach(({resolve}) => resolve());
     onReady();
   }
 
@@ -114,6 +117,15 @@ export function createSocket({
         if (ready) write(frame);
         check();
       }),
+    /** Resolves once connected, and rejects if the connection attempt fails. */
+    async waitUntilReady() {
+      if (stopped) throw unreachable();
+      if (ready) return;
+      await new Promise((resolve, reject) => {
+        readyWaiters.push({resolve, reject});
+        check();
+      });
+    },
     stop() {
       stopped = true;
       drop();

@@ -78,3 +78,16 @@ test('nothing is sent on a socket that turns out to be someone else’s', async 
   const {socket} = await connect(t, {userId: 'noor'});
   await assert.rejects(socket.request(hello), {code: 'network'});
 });
+
+test('waitUntilReady resolves once the server answers', async (t) => {
+  const onReady = t.mock.fn();
+  const {socket} = await connect(t, {onReady});
+  await socket.waitUntilReady();
+  assert.equal(onReady.mock.callCount(), 1);
+});
+
+test('waitUntilReady rejects if the connection attempt fails', async (t) => {
+  const {echo, socket} = await connect(t);
+  echo.close();
+  await assert.rejects(socket.waitUntilReady(), {code: 'network'});
+});

@@ -1,3 +1,4 @@
+import {ChatInput} from './ChatInput.js';
 import {DateInput, TimeInput} from './DateTimeInputs.js';
 import {files} from './files.js';
 import {FormScroll, KeyboardAvoider, Root} from './layout.js';
@@ -49,6 +50,7 @@ export function createBrowserDevice({push = null} = {}) {
     Root,
     KeyboardAvoider,
     FormScroll,
+    ChatInput,
     DateInput,
     TimeInput,
     Image,

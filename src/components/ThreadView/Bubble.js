@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {makeStyles} from '../../assets/styles/index.js';
 import {useFormat} from '../../hooks/index.js';
 import {Tag, Text} from '../index.js';
+import MessageText from './MessageText.js';
 import Photo from './Photo.js';
 import Quote from './Quote.js';
 
@@ -42,9 +43,7 @@ export default function Bubble({row}) {
       )}
       {hasPhoto && <Photo row={row} style={styles.above} />}
       {text !== '' && (
-        <Text selectable tone={isOwn ? 'onPrimary' : 'ink'} style={styles.text}>
-          {text}
-        </Text>
+        <MessageText text={text} tone={isOwn ? 'onPrimary' : 'ink'} />
       )}
       {status !== 'unsent' && (
         <Text
@@ -59,7 +58,7 @@ export default function Bubble({row}) {
   );
 }
 
-export const useBubbleStyles = makeStyles(({colors, radius, sizes, space}) => ({
+export const useBubbleStyles = makeStyles(({colors, radius, space}) => ({
   bubble: {
     maxWidth: '78%',
     paddingHorizontal: space.md,
@@ -67,7 +66,6 @@ export const useBubbleStyles = makeStyles(({colors, radius, sizes, space}) => ({
     borderRadius: radius.card + 2,
     borderWidth: 1,
   },
-  text: {maxWidth: sizes.dialog},
   withPhoto: {width: 280},
   own: {
     alignSelf: 'flex-end',

@@ -1,6 +1,6 @@
 import {mdiImageOffOutline, mdiSend} from '@mdi/js';
 import throttle from 'lodash/throttle.js';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import uuid from 'react-native-uuid';
@@ -34,27 +34,32 @@ export default function Composer({threadId, inputRef, quote, onQuoteDone}) {
   const {t} = useTranslation();
   const toast = useToast();
   const {outbox} = useServices();
-  const {files, permissions} = useDevice();
+  const {files, permissions, platform} = useDevice();
   const [photoAccess, askForPhotos] = usePermission('photos');
-  const [draft, change] = useMessageDraft(threadId);
+  const [draft, updateDraft] = useMessageDraft(threadId);
   const signalTyping = useTypingSignal(threadId);
   const {photo} = draft;
   const {data: text, error} = messageText.safeParse(draft.text);
   const canSend = !error && Boolean(text || photo);
   const canAttach = photoAccess !== 'denied';
 
-  function type(typed) {
-    change({text: typed});
-    if (typed) signalTyping();
+  const quotedLogId = quote?.logId;
+  useEffect(() => {
+    if (quotedLogId) inputRef.current.focus();
+  }, [inputRef, quotedLogId]);
+
+  function setText(value) {
+    updateDraft({text: value});
+    if (value) signalTyping();
   }
 
   function setPhoto(next) {
-    change({photo: next});
+    updateDraft({photo: next});
     return photo && files.release(photo);
   }
 
   // The input empties at once, ready for the next message, and fills again if storing fails.
-  function send() {
+  function sendMessage() {
     if (!canSend) return;
     const payload = {threadId, text, photo, quote};
     outbox
@@ -65,12 +70,14 @@ export default function Composer({threadId, inputRef, quote, onQuoteDone}) {
         payload,
       })
       .catch((failure) => {
-        change(draft);
+        updateDraft(draft);
         toast.error(failure);
       });
-    change({text: '', photo: null});
+    updateDraft({text: '', photo: null});
     signalTyping.cancel();
     if (quote) onQuoteDone();
+    // A browser moves the focus to the pressed button, which closes its keyboard.
+    if (platform === 'web' && text) inputRef.current.focus();
   }
 
   return (
@@ -102,8 +109,8 @@ export default function Composer({threadId, inputRef, quote, onQuoteDone}) {
             ref={inputRef}
             value={draft.text}
             invalid={Boolean(error)}
-            onChangeText={type}
-            onSend={send}
+            onChangeText={setText}
+            onSubmitEditing={sendMessage}
           />
           <IconButton
             icon={mdiSend}
@@ -111,7 +118,7 @@ export default function Composer({threadId, inputRef, quote, onQuoteDone}) {
             variant="solid"
             label={t('messages.send')}
             disabled={!canSend}
-            onPress={send}
+            onPress={sendMessage}
           />
         </Row>
         {error && (

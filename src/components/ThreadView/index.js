@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {makeStyles} from '../../assets/styles/index.js';
@@ -9,22 +9,30 @@ import Composer from './Composer.js';
 import MessageList from './MessageList.js';
 import SayHello from './SayHello.js';
 import ThreadNotes, {Note} from './ThreadNotes.js';
-import {useReading} from './useReading.js';
+import {useReadTracking} from './useReadTracking.js';
 import {useRows} from './useRows.js';
 
 function Conversation({thread, quote, onQuoteDone}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomInset();
-  const input = useRef(null);
-  const rows = useRows(thread, useReading(thread));
+  const inputRef = useRef(null);
+  const [isScrolledBack, setScrolledBack] = useState(false);
+  const {dividerSeq, unreadCount} = useReadTracking(thread, isScrolledBack);
+  const rows = useRows(thread, dividerSeq);
 
   return (
     <View style={styles.fill}>
       {rows.length > 0 ? (
-        <MessageList thread={thread} rows={rows} />
+        <MessageList
+          thread={thread}
+          rows={rows}
+          unreadCount={unreadCount}
+          isScrolledBack={isScrolledBack}
+          onScrolledBackChange={setScrolledBack}
+        />
       ) : (
-        <SayHello thread={thread} onStarted={() => input.current.focus()} />
+        <SayHello thread={thread} onStarted={() => inputRef.current.focus()} />
       )}
       <View style={[styles.foot, {paddingBottom}]}>
         {thread.closed ? (
@@ -34,7 +42,7 @@ function Conversation({thread, quote, onQuoteDone}) {
             <ThreadNotes thread={thread} />
             <Composer
               threadId={thread.id}
-              inputRef={input}
+              inputRef={inputRef}
               quote={quote}
               onQuoteDone={onQuoteDone}
             />

@@ -5,7 +5,7 @@ import {readByOtherSide} from '../../../domain/messages/thread.js';
 import {useOnline, useUser} from '../../hooks/index.js';
 import {selectUnsent} from '../../store/messages/unsent.js';
 
-function sentRows({messages, members}, user, firstUnread) {
+function sentRows({messages, members}, user, dividerSeq) {
   const readUpTo = readByOtherSide(members, user.role);
   const clientUserId = members.find(({role}) => role === 'client')?.id;
   return messages.map((message) => {
@@ -19,7 +19,7 @@ function sentRows({messages, members}, user, firstUnread) {
       side:
         (isOwn && !message.automated && 'own') || (isOurs ? 'team' : 'other'),
       status: isOurs && (message.seq <= readUpTo ? 'read' : 'sent'),
-      isFirstUnread: message.seq === firstUnread,
+      isFirstUnread: message.seq === dividerSeq,
     };
   });
 }
@@ -42,7 +42,7 @@ function unsentRows(items, user, online) {
 }
 
 /** What the list draws, newest first: the outbox's messages, then the server's. */
-export function useRows(thread, firstUnread) {
+export function useRows(thread, dividerSeq) {
   const user = useUser();
   const online = useOnline();
   const unsent = useSelector(
@@ -51,7 +51,7 @@ export function useRows(thread, firstUnread) {
   );
 
   return useMemo(() => {
-    const sent = sentRows(thread, user, firstUnread);
+    const sent = sentRows(thread, user, dividerSeq);
     const waiting = unsent.filter(({id}) => !sent.some(({key}) => key === id));
     const dayOf = (row) => row && dateIn(row.sentAt, user.tz);
     return [...unsentRows(waiting, user, online).reverse(), ...sent].map(
@@ -60,5 +60,5 @@ export function useRows(thread, firstUnread) {
         startsDay: dayOf(row) !== dayOf(rows[index + 1]),
       }),
     );
-  }, [thread, firstUnread, user, online, unsent]);
+  }, [thread, dividerSeq, user, online, unsent]);
 }

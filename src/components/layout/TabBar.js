@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {makeStyles, space} from '../../assets/styles/index.js';
+import {useKeyboardVisible} from '../../hooks/useKeyboardVisible.js';
+import {usePlacement} from '../../hooks/usePlacement.js';
 import {useWide} from '../../hooks/useWide.js';
 import Badge from '../common/Badge.js';
 import Icon from '../common/Icon.js';
@@ -61,7 +63,12 @@ function TopTab({onPress, ...tab}) {
 function TabBar({state, descriptors, navigation, insets}) {
   const styles = useStyles();
   const wide = useWide();
+  const {kind} = usePlacement();
+  const isKeyboardVisible = useKeyboardVisible();
   const Tab = wide ? TopTab : BottomTab;
+
+  // Inside a Screen, a bottom bar would sit between the keyboard and the input.
+  if (kind === 'nested' && !wide && isKeyboardVisible) return null;
 
   function open({key, name, params}) {
     const event = navigation.emit({

@@ -3,7 +3,9 @@ import {goLive} from './live.js';
 import {chatSlice, uploadChanged} from './slice.js';
 import {messageArrived} from './thunks.js';
 
-async function uploadPhoto(id, photo, {device, http, dispatch}) {
+async function uploadPhoto(id, photo, {device, http, dispatch, socket}) {
+  // Otherwise each retry would upload the photo again while the socket is down.
+  await socket.waitUntilReady();
   try {
     const {url} = await device.files.upload('/uploads', photo, {
       headers: http.headers,
