@@ -8,6 +8,7 @@ import {
 import {isPartial, withOrders} from '../../domain/logs/entries.js';
 import {targetsOn} from '../../domain/logs/targets.js';
 import {isHighPain} from '../../domain/pain.js';
+import {getExerciseTotals} from '../../domain/progress/totals.js';
 import {workoutsOn} from '../../domain/schedule.js';
 import {lockClient} from '../clients/access.js';
 import {prepared} from '../database/prepared.js';
@@ -19,13 +20,13 @@ import {readLog, requireLog, requireWorkout} from './queries.js';
 
 const insertLog = prepared(`
   insert into logs (id, client_id, programme_id, programme_version, workout_id, group_id,
-    workout_name, due_date, scheduled, partial, completed_at, entries, skips, effort, pain,
-    comment, in_clinic, logged_by, received_at)
+    workout_name, due_date, scheduled, partial, completed_at, entries, totals, skips, effort,
+    pain, comment, in_clinic, logged_by, received_at)
   select *, $2::uuid, $3::timestamptz from json_to_record($1) as (
     id text, "clientId" uuid, "programmeId" uuid, "programmeVersion" int, "workoutId" text,
     "groupId" text, "workoutName" text, "dueDate" date, scheduled boolean, partial boolean,
-    "completedAt" timestamptz, entries json, skips json, effort int, pain int, comment text,
-    "inClinic" boolean)
+    "completedAt" timestamptz, entries json, totals json, skips json, effort int, pain int,
+    comment text, "inClinic" boolean)
   on conflict (id) do nothing
   returning id`);
 
@@ -52,7 +53,11 @@ function matchToTargets(input, targets) {
         'The workout has no exercise in that place.',
     });
   }
-  return {entries, partial: isPartial(entries, targets)};
+  return {
+    entries,
+    totals: getExerciseTotals(entries),
+    partial: isPartial(entries, targets),
+  };
 }
 
 /** Stores a log, unless its id is stored already. Gives `{saved, isNew}`. */
@@ -127,6 +132,7 @@ export const correctLog = (outer, user, client, logId, input) =>
         .set({
           ...correction,
           entries: JSON.stringify(correction.entries),
+          totals: JSON.stringify(correction.totals),
           skips: JSON.stringify(correction.skips),
         })
         .where('id', '=', logId)

@@ -15,6 +15,8 @@ create table logs (
   received_at timestamptz not null,
   -- [{exerciseId, order, setIndex, reps, seconds, metres, loadKg}]
   entries json not null,
+  -- getExerciseTotals(entries), so that Progress never parses individual sets.
+  totals json not null,
   effort smallint not null check (effort between 1 and 10),
   pain smallint not null check (pain between 0 and 10),
   comment text not null,
