@@ -4,6 +4,8 @@ import {addDays, mondayOf} from '../dates.js';
 /** The period lengths that the app offers, in weeks. */
 export const WEEK_COUNTS = [4, 12, 26, 52, 104, 260];
 
+export const DEFAULT_WEEK_COUNT = 4;
+
 /** The first Monday of the `weekCount` weeks that end with today's week. */
 export const getPeriodStart = (today, weekCount) =>
   addDays(mondayOf(today), -7 * (weekCount - 1));

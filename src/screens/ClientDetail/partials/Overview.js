@@ -6,6 +6,7 @@ import RecentLogs from '../../../components/RecentLogs/index.js';
 import {useWide} from '../../../hooks/index.js';
 import AttentionNotices from './AttentionNotices.js';
 import ProfileCard from './ProfileCard.js';
+import RecentPainEffort from './RecentPainEffort.js';
 import StatusNotice from './StatusNotice.js';
 import TabPage from './TabPage.js';
 
@@ -26,6 +27,9 @@ export default function Overview({client}) {
         </>
         <>
           {wide && profile}
+          {wide && client.lastActivityAt && (
+            <RecentPainEffort clientId={client.id} />
+          )}
           <ClientRules clientId={client.id} />
         </>
       </Columns>

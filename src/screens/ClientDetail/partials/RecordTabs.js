@@ -1,9 +1,14 @@
-import {mdiCalendarCheckOutline, mdiMessageOutline} from '@mdi/js';
+import {
+  mdiCalendarCheckOutline,
+  mdiChartLine,
+  mdiMessageOutline,
+} from '@mdi/js';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {useTabNavigator} from '../../../components/index.js';
 import ThreadView from '../../../components/ThreadView/index.js';
 import Overview from './Overview.js';
+import ProgressTab from './ProgressTab.js';
 
 const Tabs = createBottomTabNavigator();
 
@@ -12,6 +17,11 @@ const TABS = [
     name: 'ClientOverview',
     icon: mdiCalendarCheckOutline,
     render: (client) => <Overview client={client} />,
+  },
+  {
+    name: 'ClientProgress',
+    icon: mdiChartLine,
+    render: (client) => <ProgressTab client={client} />,
   },
   {
     name: 'ClientMessages',
