@@ -86,6 +86,7 @@ export function plansFrom(today) {
       weeks: 8,
       pain: [2, 1],
       skips: 7,
+      weekdays: {'Balance and legs': around(-3, -2, 0, 2)},
     },
     {
       who: 'henrik',

@@ -15,11 +15,10 @@ import {
 
 const STORIES = new URL('stories/', import.meta.url);
 
-export async function seedDemo(app) {
+export async function seedDemo(app, tz = moment.tz.guess()) {
   const {clock, db} = app.services;
-  clock.offsetMs = 0;
+  const initialOffsetMs = clock.offsetMs;
   const now = clock.now();
-  const tz = moment.tz.guess();
   const today = dateIn(now, tz);
   const moments = [];
 
@@ -50,8 +49,7 @@ export async function seedDemo(app) {
     clock.moveTo(earliestOf(instant, latest));
     await happen();
   }
-  clock.offsetMs = 0;
+  clock.offsetMs = initialOffsetMs;
   await db.deleteFrom('sessions').execute();
-  await db.deleteFrom('notifications').execute();
   await db.deleteFrom('notifications').execute();
 }

@@ -14,7 +14,8 @@ const EMPTY_EVERY_TABLE = `
   ); end $$`;
 
 export async function resetDemo(app) {
-  const {pool, push} = app.services;
+  const {clock, pool, push} = app.services;
+  clock.offsetMs = 0;
   await pool.query('update dev.state set seeded = false, clock_offset_ms = 0');
   await pool.query(EMPTY_EVERY_TABLE);
   await seedDemo(app);
