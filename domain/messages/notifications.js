@@ -65,6 +65,12 @@ export const KINDS = {
       `Their record is under Archived, where you can export it for ${ERASURE_DAYS} days.`,
     link: theRecord,
   },
+  careTeamJoined: {
+    roles: ['client'],
+    title: 'Someone has joined your care team',
+    body: () => 'Open Stepwell to see who is on your care team.',
+    link: () => 'settings/care-team',
+  },
   careEnded: {
     roles: ['client'],
     title: 'Your care team has changed',

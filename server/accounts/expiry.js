@@ -7,7 +7,12 @@ import {endSessions} from './sessions.js';
 export async function forgetExpired(services) {
   const {db, clock} = services;
   const now = clock.now();
-  for (const table of ['emailCodes', 'signups', 'passkeyChallenges'])
+  for (const table of [
+    'emailCodes',
+    'signups',
+    'passkeyChallenges',
+    'teamInvites',
+  ])
     await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
 
   for (const [role, limit] of Object.entries(IDLE_LIMITS)) {

@@ -1,10 +1,11 @@
-import {sql} from 'kysely';
 import {endSessions} from '../accounts/sessions.js';
 import {archiveClient} from '../clients/archiving.js';
 import {changeRecord} from '../clients/records.js';
 import {inTransaction} from '../database/transaction.js';
 import {queueEmail} from '../mail/send.js';
 import {notify} from '../notifications/notify.js';
+import {revokeAccess} from '../teams/careTeams.js';
+import {leaveTeam} from '../teams/membership.js';
 import {deletionEmail} from './notices.js';
 
 async function retireClient(services, {clientId}) {
@@ -15,48 +16,24 @@ async function retireClient(services, {clientId}) {
 const leaveCareTeam = (outer, proId, clientId) =>
   changeRecord(outer, clientId, async (services, {status}) => {
     const {db} = services;
-    await db
-      .deleteFrom('careTeam')
-      .where((row) => row.and({clientId, proId}))
-      .execute();
+    await revokeAccess(services, proId, [clientId]);
     const colleague = await db
       .selectFrom('careTeam')
       .select('proId')
       .where('clientId', '=', clientId)
       .executeTakeFirst();
+    if (colleague) return;
 
-    // A next phase still starts under a colleague's eye, but without this one's message.
-    const unsigned = sql`scheduled || '{"proId": null, "message": ""}'`;
+    // With no professional left, a scheduled programme must not be published.
     await db
       .updateTable('programmes')
-      .set({scheduled: colleague ? unsigned : null})
+      .set({scheduled: null})
       .where('clientId', '=', clientId)
-      .where(sql`scheduled->>'proId'`, '=', proId)
       .execute();
-    if (colleague || status === 'archived') return;
+    if (status === 'archived') return;
     await archiveClient(services, clientId);
     await notify(services, [{kind: 'careEnded', clientId}]);
   });
-
-async function leaveTeam({db}, {id, teamId}) {
-  await db
-    .updateTable('users')
-    .set({teamId: null})
-    .where('id', '=', id)
-    .execute();
-  const heir = db
-    .selectFrom('users')
-    .select('id')
-    .where('teamId', '=', teamId)
-    .orderBy('createdAt')
-    .limit(1);
-  await db
-    .updateTable('teams')
-    .set({ownerId: heir})
-    .where('ownerId', '=', id)
-    .execute();
-  await db.deleteFrom('teams').where('ownerId', 'is', null).execute();
-}
 
 async function retirePro(services, pro) {
   const {db} = services;

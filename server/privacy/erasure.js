@@ -6,7 +6,7 @@ import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
 import {cancelQueuedEmails} from '../mail/send.js';
 
-const KEYED_BY_EMAIL = ['emailCodes', 'signups'];
+const KEYED_BY_EMAIL = ['emailCodes', 'signups', 'teamInvites'];
 
 // A record created after replaced_at may be for the address's next owner.
 const deleteRecordsOfPreviousEmails = prepared(`
@@ -24,6 +24,10 @@ const deleteAbandonedExercises = prepared(`
   where owner_pro_id is null
     and not exists (select from programme_exercises where exercise_id = exercises.id)
     and not exists (select from template_exercises where exercise_id = exercises.id)`);
+
+const deleteUnreadableNotes = prepared(
+  'delete from notes where author_id is null and team_id is null',
+);
 
 async function eraseUser(services, {id, email, role}) {
   const {db} = services;
@@ -60,4 +64,5 @@ export async function eraseLeavers(services) {
   }
   await deleteAbandonedRecords(db, askedBy);
   await deleteAbandonedExercises(db);
+  await deleteUnreadableNotes(db);
 }

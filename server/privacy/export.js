@@ -2,7 +2,7 @@ import {ZipArchive} from 'archiver';
 import {CompiledQuery} from 'kysely';
 import {fileOf} from '../media/folder.js';
 import {rateLimit} from '../rateLimits.js';
-import {ACCOUNT, PRACTICE, RECORD} from './exportContents.js';
+import {ACCOUNT, PRACTICE, RECORD, RECORD_NOTES} from './exportContents.js';
 
 const downloads = rateLimit({
   name: 'exports',
@@ -27,10 +27,12 @@ const findUploads = ({db}, urls) =>
     .where((row) => row('url', '=', row.fn.any(row.val(urls))))
     .execute();
 
-async function readFiles({db}, queries, id) {
+async function readFiles({db}, queries, ...parameters) {
   const files = {};
   for (const [name, query] of Object.entries(queries))
-    files[name] = (await db.executeQuery(CompiledQuery.raw(query, [id]))).rows;
+    files[name] = (
+      await db.executeQuery(CompiledQuery.raw(query, parameters))
+    ).rows;
   return files;
 }
 
@@ -68,5 +70,8 @@ export async function exportOwnData(services, user) {
 
 export async function exportRecord(services, pro, clientId) {
   await downloads.spend(services, pro.id);
-  return zipOf(services, await readFiles(services, RECORD, clientId));
+  return zipOf(services, {
+    ...(await readFiles(services, RECORD, clientId)),
+    ...(await readFiles(services, RECORD_NOTES, clientId, pro.id)),
+  });
 }

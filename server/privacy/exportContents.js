@@ -1,6 +1,7 @@
 // What a download holds: a query for each file. It gives nobody more than their
 // own screens would.
 import {shownName} from '../accounts/shownName.js';
+import {isNoteVisibleTo} from '../notes/queries.js';
 
 const IN_CARE = '(select client_id from care_team where pro_id = $1)';
 
@@ -57,6 +58,14 @@ export const RECORD = {
     where thread_id = (select id from threads where client_id = $1) order by seq`,
 };
 
+/** Added to RECORD for a care-team member. $1 is the client's id and $2 the professional's. */
+export const RECORD_NOTES = {
+  notes: `
+    select n.id, created_at, ${shownName('author_id')} as author, version, saved_at, text
+    from notes n join note_versions on note_id = n.id
+    where client_id = $1 and ${isNoteVisibleTo('$2')} order by created_at, version`,
+};
+
 /** $1 is the professional's id. */
 export const PRACTICE = {
   exercises: `
@@ -65,6 +74,16 @@ export const PRACTICE = {
   templates: `
     select title, weeks, workouts, shared, updated_at
     from templates where owner_pro_id = $1 order by title`,
+  team: `
+    select t.name, t.owner_id = u.id as is_owner,
+      array(select email from team_invites where invited_by = u.id) as invited_emails
+    from users u join teams t on t.id = u.team_id where u.id = $1`,
+  notes: `
+    select n.id, n.created_at, c.name as client, version, saved_at, text
+    from notes n
+    join note_versions on note_id = n.id
+    join clients c on c.id = n.client_id
+    where author_id = $1 and c.id in ${IN_CARE} order by n.created_at, version`,
   rules: `
     select type, threshold_days, time_of_day, stage, only_if_missed, message_template, enabled
     from rules where pro_id = $1 order by position`,

@@ -13,7 +13,7 @@ async function baseQuery(call, {extra}) {
 /** Each subject injects its endpoints, and adds the tag types that it needs. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Client', 'Clients'],
+  tagTypes: ['Client', 'Clients', 'Team'],
   keepUnusedDataFor: 30 * 60,
   refetchOnMountOrArgChange: 10,
   refetchOnFocus: true,

@@ -4,7 +4,13 @@ import {randomUUID} from 'node:crypto';
 import {addDays, addTime, dateIn, DAY} from '../../domain/dates.js';
 import {addPasskey} from './authenticator.js';
 import {uploadPhoto} from './media.js';
-import {addExercise, addMeasure, addProgramme, logOf} from './records.js';
+import {
+  addExercise,
+  addMeasure,
+  addProgramme,
+  addTeam,
+  logOf,
+} from './records.js';
 import {uniqueEmail} from './server.js';
 import {emailedCode, proveEmail} from './signIn.js';
 import {say} from './sockets.js';
@@ -52,17 +58,17 @@ async function prescribe(server, {pro, client}) {
   return {exercise, unused, programme};
 }
 
-async function createTeam({db, clock}, {pro, colleague}) {
-  const team = await db
-    .insertInto('teams')
-    .values({name: 'Riverside', ownerId: pro.id, createdAt: clock.now()})
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await db
-    .updateTable('users')
-    .set({teamId: team.id})
-    .where('id', 'in', [pro.id, colleague.id])
-    .execute();
+async function createTeam(server, {pro, colleague}) {
+  await addTeam(pro, colleague);
+  const {team} = await pro.post('/team/invites', {email: uniqueEmail()});
+  return {team, teamInvite: team.invites[0]};
+}
+
+async function writeNote(server, {pro, client}) {
+  const note = await pro.post(`/clients/${client.clientId}/notes`, {
+    text: CLIENT_MARK,
+  });
+  return {note};
 }
 
 async function createTemplate(server, {pro, programme}) {
@@ -187,6 +193,7 @@ export async function useEveryFeature(server) {
     createTemplate,
     train,
     recordMeasure,
+    writeNote,
     followUp,
     talk,
     invite,

@@ -77,3 +77,17 @@ export const addMeasure = (pro, {clientId}, fields) =>
     target: 120,
     ...fields,
   });
+
+/** Creates a team that `owner` owns and `members` have joined. */
+export async function addTeam(owner, ...members) {
+  const {team} = await owner.post('/team', {name: 'Riverside Physio'});
+  for (const member of members) {
+    await owner.post('/team/invites', {email: member.email});
+    const {receivedInvites} = await member.get('/team');
+    await member.post(`/team/invites/${receivedInvites[0].id}/accept`);
+  }
+  return team;
+}
+
+export const addToCareTeam = (pro, {clientId}, teammate) =>
+  pro.post(`/clients/${clientId}/care-team`, {proId: teammate.id});

@@ -33,7 +33,8 @@ export function goLive(context) {
 
   const recordChanged = ({clientId}) =>
     invalidate(...clientChangeTags(clientId));
-  const resync = () => invalidate('Client', 'Clients', 'Thread', 'Threads');
+  const resync = () =>
+    invalidate('Client', 'Clients', 'Team', 'Thread', 'Threads');
   const endTyping = (threadId) => dispatch(typistChanged({threadId}));
 
   const handlers = {
@@ -66,6 +67,11 @@ export function goLive(context) {
     'record.removed'({clientId}) {
       dispatch(accessLost({clientId}));
       invalidate('Threads', ...clientChangeTags(clientId));
+    },
+    'team.changed'() {
+      dispatch(checkSession());
+      // The team also determines which notes are visible.
+      invalidate('Team', 'Client');
     },
     'flag.pain': recordChanged,
     'thread.changed': () => invalidate('Thread'),
