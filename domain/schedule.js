@@ -100,6 +100,9 @@ export const daysOf = (schedule, from, to) =>
   datesBetween(from, to).map(calendarOf(schedule));
 
 /** The whole percentage of due workouts that were done, or null with none due. */
+export const getAdherence = ({dueCount, doneCount}) =>
+  dueCount === 0 ? null : Math.floor((100 * doneCount) / dueCount);
+
 export function adherenceOf(days) {
   let dueCount = 0;
   let doneCount = 0;
@@ -107,7 +110,7 @@ export function adherenceOf(days) {
     dueCount += due.length;
     for (const {log} of due) if (log) doneCount++;
   }
-  return dueCount === 0 ? null : Math.floor((100 * doneCount) / dueCount);
+  return getAdherence({dueCount, doneCount});
 }
 
 /** The first of the "last 7 days". */

@@ -8,6 +8,7 @@ import {
 } from '../src/services/transfers.js';
 import {scratchFolder} from './folders.js';
 import {findLocalFile} from './localFiles.js';
+import {sheetClosed} from './sheetClosed.js';
 
 // A download is often named after a client, whose name may hold anything.
 const safeFileName = (name) => name.replace(/[^\p{L}\p{M}\p{N} ._-]+/gu, '-');
@@ -32,6 +33,7 @@ export const createTransfers = (server) => ({
     await response.body.pipeTo(file.writableStream()).catch((cause) => {
       throw unreachable(cause);
     });
+    await sheetClosed();
     await shareAsync(file.uri, {dialogTitle: fileName});
   },
 });

@@ -1,10 +1,12 @@
 import {wholeNumber, z} from '../../domain/fields.js';
 import {WEEK_COUNTS} from '../../domain/progress/period.js';
 import {byId} from '../answers.js';
+import {pdfAnswer, sendPdf} from '../pdf/reply.js';
 import {careTeam, careTeamOrClient, clientAt} from '../policies.js';
 import {progressAnswer} from './answers.js';
 import {DECIMAL_SEPARATORS, streamLogsCsv} from './csv.js';
 import {readProgress} from './queries.js';
+import {createReport} from './report/report.js';
 
 const tags = ['Progress'];
 const clientInPath = clientAt('params.id');
@@ -40,6 +42,24 @@ export default async function progressRoutes(app) {
       },
     },
     ({client, query}) => readProgress(services, client, query.weeks),
+  );
+
+  app.get(
+    '/clients/:id/progress/report',
+    {
+      config: {access: careTeam(clientInPath)},
+      schema: {
+        tags,
+        summary: 'A one-page progress report',
+        params: byId,
+        querystring: periodQuery,
+        response: pdfAnswer,
+      },
+    },
+    async ({user, client, query}, reply) => {
+      const bytes = await createReport(services, user, client, query.weeks);
+      return sendPdf(reply, bytes, 'progress.pdf');
+    },
   );
 
   app.get(

@@ -9,29 +9,32 @@ export default function ExportMenu({client, weekCount}) {
   const {files} = useDevice();
   const format = useFormat();
   const today = useToday(client.tz);
-  const [download, isDownloading] = useBusyPress(files.download);
   const basePath = `/clients/${client.id}/progress`;
   const fileNameValues = {name: client.name, date: today};
   const decimal = format.number(0.5).includes(',') ? 'comma' : 'point';
 
+  const [downloadReport, isReportBusy] = useBusyPress(() =>
+    files.download(
+      `${basePath}/report?weeks=${weekCount}`,
+      t('progress.export.reportFileName', fileNameValues),
+    ),
+  );
+  const [downloadLogs, areLogsBusy] = useBusyPress(() =>
+    files.download(
+      `${basePath}/export?decimal=${decimal}`,
+      t('progress.export.logsFileName', fileNameValues),
+    ),
+  );
   const items = [
     {
       title: t('progress.export.report'),
       icon: mdiFileChartOutline,
-      onPress: () =>
-        download(
-          `${basePath}/report?weeks=${weekCount}`,
-          t('progress.export.reportFileName', fileNameValues),
-        ),
+      onPress: downloadReport,
     },
     {
       title: t('progress.export.logs'),
       icon: mdiFileTableOutline,
-      onPress: () =>
-        download(
-          `${basePath}/export?decimal=${decimal}`,
-          t('progress.export.logsFileName', fileNameValues),
-        ),
+      onPress: downloadLogs,
     },
   ];
 
@@ -46,7 +49,7 @@ export default function ExportMenu({client, weekCount}) {
           icon={mdiDownload}
           title={t('progress.export.title')}
           aria-haspopup="menu"
-          busy={isDownloading}
+          busy={isReportBusy || areLogsBusy}
           onPress={open}
         />
       )}
