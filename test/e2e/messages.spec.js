@@ -121,7 +121,7 @@ test('Acceptance 9: a client’s text and photo reach the professional live, wit
   }
 });
 
-test('three messages that arrive while the socket is down show in order, once', async ({
+test('Case: three messages that arrive while the socket is down show in order, once', async ({
   server,
   open,
 }) => {

@@ -4,14 +4,15 @@ import WebSocket from 'ws';
 
 const PATIENCE_MS = 20_000;
 
-export const socketTo = (url, {token}, path = '/ws') =>
-  new WebSocket(url.replace('http', 'ws') + path, {
+export const socketTo = (url, {token}, options) =>
+  new WebSocket(`${url.replace('http', 'ws')}/ws`, {
+    ...options,
     headers: token && {authorization: `Bearer ${token}`},
   });
 
 /** A person's open socket. `next(type)` takes the oldest such frame not yet taken. */
-export async function connect(url, person) {
-  const socket = socketTo(url, person);
+export async function connect(url, person, options) {
+  const socket = socketTo(url, person, options);
   const frames = [];
   socket.on('message', (data) => frames.push(JSON.parse(data)));
   const closed = new Promise((resolve) => socket.on('close', resolve));

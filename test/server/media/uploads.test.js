@@ -50,7 +50,7 @@ const paddedTo = (length, start) => [
   Buffer.alloc(length - start.length),
 ];
 
-test('a sideways photo with a position is stored upright and without it', async () => {
+test('Case: a JPEG with EXIF orientation 6 and a GPS position is stored upright, without the position', async () => {
   const leftHalf = await picture(40, 40, 'red').png().toBuffer();
   const photo = await picture(80, 40, 'blue')
     .composite([{input: leftHalf, left: 0, top: 0}])

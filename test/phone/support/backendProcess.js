@@ -1,0 +1,66 @@
+// The child process of backend.js. It runs the production server, and answers
+// each IPC message `{command, args}` with that command's result.
+import {once} from 'node:events';
+import {createServer} from 'node:net';
+import {connect} from 'node:tls';
+import {dateIn} from '../../../domain/dates.js';
+import {deploy} from '../../support/production.js';
+import {addProgramme, logOf} from '../../support/records.js';
+import {startServer} from '../../support/server.js';
+import {say} from '../../support/sockets.js';
+
+// This server writes the test's records into the database that both share.
+const server = await startServer();
+server.clock.moveTo(new Date().toISOString());
+const today = dateIn(server.clock.now(), 'UTC');
+const release = await deploy();
+const {DATABASE_URL, MEDIA_DIR} = server.env;
+const {port} = await release.start({DATABASE_URL, MEDIA_DIR});
+
+// A running Jest worker can't add a trusted certificate, so this tunnel adds TLS.
+const tunnel = createServer((socket) => {
+  const upstream = connect({
+    host: '127.0.0.1',
+    port,
+    servername: 'localhost',
+    ca: release.certificate,
+  });
+  socket.on('error', () => upstream.destroy());
+  upstream.on('error', () => socket.destroy());
+  socket.pipe(upstream).pipe(socket);
+});
+await once(tunnel.listen(0, '127.0.0.1'), 'listening');
+
+let pro;
+let client;
+
+const getSession = async (account) => ({
+  token: account.token,
+  user: await account.get('/me'),
+});
+
+const commands = {
+  async createSessions() {
+    pro = await server.addPro();
+    client = await server.addClient(pro);
+    return {pro: await getSession(pro), client: await getSession(client)};
+  },
+  sendMessageToClient: (text) => say(pro, client, text),
+  publishProgramme: () =>
+    addProgramme(pro, client, {
+      startDate: today,
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+    }),
+  logWorkout: (programme, fields) =>
+    client.post('/logs', logOf(programme, today, fields)),
+};
+
+process.on('message', async ({command, args}) =>
+  process.send(await commands[command](...args)),
+);
+process.on('disconnect', async () => {
+  tunnel.close();
+  await release.remove();
+  await server.stop();
+});
+process.send({url: `http://127.0.0.1:${tunnel.address().port}`});
