@@ -50,8 +50,11 @@ function mergedOrder(lists, clash) {
   const isMine = choose(orders, () => clash({subject: 'order'})) === orders[1];
   const [order, other] = isMine ? [[...mine], theirs] : [[...theirs], mine];
   other.forEach((key, index) => {
-    if (!order.includes(key))
-      order.splice(order.indexOf(other[index - 1]) + 1, 0, key);
+    if (order.includes(key)) return;
+    const nextKey = other
+      .slice(index)
+      .find((candidate) => order.includes(candidate));
+    order.splice(nextKey ? order.indexOf(nextKey) : order.length, 0, key);
   });
   return order;
 }

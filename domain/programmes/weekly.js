@@ -1,6 +1,5 @@
 // An item's targets week by week. Edits work on all 52 weeks, so making a
 // programme shorter and then longer brings back no dose that was lowered.
-import pick from 'lodash/pick.js';
 import range from 'lodash/range.js';
 import {isHarder, itemInWeek, TARGET_FIELDS} from '../doses.js';
 import {LIMITS} from '../limits.js';
@@ -9,8 +8,12 @@ export const weeksFrom = (first, last) => range(first, last + 1, 1);
 
 const EVERY_WEEK = weeksFrom(1, LIMITS.weeks);
 
-export const targetsIn = (item, week) =>
-  pick(itemInWeek(item, week), TARGET_FIELDS);
+export function targetsIn(item, week) {
+  const dose = itemInWeek(item, week);
+  const targets = {};
+  for (const field of TARGET_FIELDS) targets[field] = dose[field];
+  return targets;
+}
 
 export const isSameTargets = (a, b) =>
   TARGET_FIELDS.every((field) => Object.is(a[field], b[field]));

@@ -1,25 +1,29 @@
-// Records and steps that the Programme Editor's browser tests share.
+// Fixtures, locators and steps shared by the programme browser tests.
 import {expect} from './browser.js';
 import {addExercise, addProgramme} from './records.js';
+import {button as getButton} from './workoutSteps.js';
 
-export const button = (within, name) =>
-  within.getByRole('button', {name, exact: true});
-export const field = (within, name) =>
-  within.getByRole('textbox', {name, exact: true});
-export const tick = (within, name) => within.getByRole('checkbox', {name});
+export {getButton};
 
-/** An item's row on a phone, or its name in the grid. */
-export const row = (page, name) =>
-  page.getByRole('button', {name: new RegExp(`^${name}(?!,)`)});
+export const SECOND_MONDAY = '2027-03-08';
 
-export const editorOf = ({clientId, id = 'new'}) =>
+export const getField = (scope, name) =>
+  scope.getByRole('textbox', {name, exact: true});
+
+export const getCheckbox = (scope, name) => scope.getByRole('checkbox', {name});
+
+/** An item's row on a phone, or its name cell in the week grid. */
+export const getItemRow = (page, name) =>
+  getButton(page, new RegExp(`^${name}(?!,)`));
+
+export const getEditorPath = ({clientId, id = 'new'}) =>
   `clients/${clientId}/programmes/${id}`;
 
-/** Eight weeks of Mondays and Thursdays, with step-ups that rise from 5 kg by 1 kg a week. */
-export async function kneeRehab(server, {clientFields, ...fields} = {}) {
+/** Publishes eight weeks of Mondays and Thursdays. Step-up rises from 5 kg by 1 kg a week. */
+export async function seedKneeRehab(server, programmeFields) {
   const pro = await server.addPro();
-  const client = await server.addClient(pro, clientFields);
-  const item = async (name, measure, dose) => ({
+  const client = await server.addClient(pro);
+  const createItem = async (name, measure, dose) => ({
     exerciseId: (await addExercise(pro, {name, measure})).id,
     sets: 3,
     ...dose,
@@ -29,57 +33,54 @@ export async function kneeRehab(server, {clientFields, ...fields} = {}) {
     targetLoadKg: 4 + week,
   }));
   const items = [
-    await item('Wall squat', 'time', {targetSeconds: 45}),
-    await item('Step-up', 'reps', {
+    await createItem('Wall squat', 'time', {targetSeconds: 45}),
+    await createItem('Step-up', 'reps', {
       targetReps: 10,
       targetLoadKg: 5,
       side: 'right',
       steps,
     }),
-    await item('Glute bridge', 'reps', {targetReps: 12}),
+    await createItem('Glute bridge', 'reps', {targetReps: 12}),
   ];
   const programme = await addProgramme(pro, client, {
     weeks: 8,
     weekdays: [1, 4],
     items,
-    ...fields,
+    ...programmeFields,
   });
   return {
     pro,
     client,
     programme,
-    latest: () => pro.get(`/programmes/${programme.id}`),
+    fetchLatest: () => pro.get(`/programmes/${programme.id}`),
   };
 }
 
-/** `tap(locator)` clicks, `tap(locator, text)` types, and `tap.count` counts both. */
-export function countedTaps() {
-  function tap(locator, text) {
-    tap.count += 1;
-    return text === undefined ? locator.click() : locator.fill(text);
-  }
-  tap.count = 0;
-  return tap;
+/** The latest version of the only programme of `clientId`. */
+export async function fetchOnlyProgramme(pro, clientId) {
+  const {items} = await pro.get(`/programmes?clientId=${clientId}`);
+  expect(items).toHaveLength(1);
+  return pro.get(`/programmes/${items[0].id}`);
 }
 
-export async function publish(page, version, tap = countedTaps()) {
-  await tap(button(page, 'Publish'));
-  await confirmPublishing(page, version, tap);
+export async function publishVersion(page, version) {
+  await getButton(page, 'Publish').click();
+  await confirmPublishing(page, version);
 }
 
-export async function confirmPublishing(page, version, tap = countedTaps()) {
-  await tap(button(page, `Publish version ${version}`));
+export async function confirmPublishing(page, version) {
+  await getButton(page, `Publish version ${version}`).click();
   await expect(
     page.getByText(`Version ${version} is published.`),
   ).toBeVisible();
 }
 
 export async function saveDraft(page, version) {
-  await button(page, 'Save draft').click();
+  await getButton(page, 'Save draft').click();
   await expect(page.getByText(`Saved as version ${version}.`)).toBeVisible();
 }
 
-export async function choose(page, menu, name) {
-  await button(page, menu).click();
-  await page.getByRole('menuitem', {name}).click();
+export async function incrementSets(page, exerciseName) {
+  await getItemRow(page, exerciseName).click();
+  await getButton(page, 'Increase Sets').click();
 }

@@ -106,7 +106,7 @@ export default {
     resistance: 'Resistance',
     notes: 'Note for the client',
     examples: {
-      resistance: 'Such as a red band',
+      resistance: 'A band’s colour',
       notes: 'Shown above the instructions',
     },
     rest: 'Rest {{time}}',
@@ -186,7 +186,7 @@ export default {
   conflict: {
     byOther: '{{name}} saved version {{version}} while you were editing',
     byYou: 'You saved version {{version}} somewhere else',
-    kept: 'Your changes are still here. Choose how to go on.',
+    kept: 'Your own changes are still here.',
     see: 'See what changed',
     apart:
       'You changed different things, so both sets of changes fit together.',

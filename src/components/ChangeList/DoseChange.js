@@ -13,16 +13,19 @@ export default function DoseChange({change: {spans, throughout}}) {
   const restChanged = spans.some(
     ({before, after}) => (before?.restSeconds ?? null) !== after.restSeconds,
   );
-  const dose = (targets) =>
-    restChanged && targets.restSeconds != null
-      ? t('programmes.changes.withRest', {
-          dose: words.dose(targets),
-          rest: words.duration(targets.restSeconds),
-        })
-      : words.dose(targets);
+  const isSameSide = first.before?.side === first.after.side;
+  function formatDose(targets) {
+    const text = words.dose(isSameSide ? {...targets, side: null} : targets);
+    if (!restChanged || targets.restSeconds == null) return text;
+    return t('programmes.changes.withRest', {
+      dose: text,
+      rest: words.duration(targets.restSeconds),
+    });
+  }
 
   const lines = [
-    !first.before && `${t('programmes.changes.added')} · ${dose(first.after)}`,
+    !first.before &&
+      `${t('programmes.changes.added')} · ${formatDose(first.after)}`,
     ...(progressions
       ? [
           ...progressions.map((one) =>
@@ -30,13 +33,18 @@ export default function DoseChange({change: {spans, throughout}}) {
           ),
           !throughout && words.runs([{from: first.from, to: spans.at(-1).to}]),
         ]
-      : spans.map((span) => `${words.runs([span])}: ${dose(span.after)}`)),
+      : spans.map(
+          (span) => `${words.runs([span])}: ${formatDose(span.after)}`,
+        )),
   ];
 
   return (
     <>
       {first.before && (
-        <BeforeAfter before={dose(first.before)} after={dose(first.after)} />
+        <BeforeAfter
+          before={formatDose(first.before)}
+          after={formatDose(first.after)}
+        />
       )}
       {lines.filter(Boolean).map((line) => (
         <Text key={line} variant="small" tone="muted">

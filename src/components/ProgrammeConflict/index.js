@@ -81,9 +81,7 @@ export default function ProgrammeConflict({work, onChoose, onClose}) {
         {() => (
           <>
             <Overlap clashes={merged.clashes} />
-            <ChangeList
-              changes={changesFrom(basePlan, theirs, work.thisWeek)}
-            />
+            <ChangeList changes={changesFrom(basePlan, theirs)} />
           </>
         )}
       </QueryState>

@@ -6,6 +6,7 @@ import {LIMITS} from '../../../../domain/limits.js';
 import {lastDayOf} from '../../../../domain/schedule.js';
 import {
   DateField,
+  Field,
   Row,
   Stepper,
   Tag,
@@ -42,7 +43,9 @@ export default function DetailsFields({
       <Row wrap top gap="md">
         <TextField selectTextOnFocus {...bind('title')} />
         <DateField {...bind('startDate')} />
-        <Stepper min={1} max={LIMITS.weeks} {...bind('weeks')} />
+        <Field label={t('programmes.details.weeks')} style={styles.weeksField}>
+          <Stepper hideLabel min={1} max={LIMITS.weeks} {...bind('weeks')} />
+        </Field>
       </Row>
       {dayAfter && plan.startDate !== dayAfter && (
         <Row style={styles.shortcut}>
@@ -61,6 +64,6 @@ export default function DetailsFields({
 const styles = StyleSheet.create({
   title: {flexGrow: 6, flexBasis: 240},
   startDate: {flexGrow: 1, flexBasis: 160},
-  weeks: {flexGrow: 1, flexBasis: 112},
+  weeksField: {flexGrow: 1, flexBasis: 112},
   shortcut: {marginVertical: -10},
 });

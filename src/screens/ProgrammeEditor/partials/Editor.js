@@ -22,7 +22,7 @@ export default function Editor({work, params}) {
     work,
     params.exerciseId,
   );
-  const saving = useSaving(work, params, editor);
+  const saving = useSaving(work, params, editor, history);
   const subtitle = useSubtitle(work);
   const Body = wide ? WideBody : PhoneBody;
 

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {withKey} from '../../../../domain/programmes/plan.js';
+import {contentOf, withKey} from '../../../../domain/programmes/plan.js';
 import {Button, Sheet} from '../../../components/index.js';
 import ProgrammeConflict from '../../../components/ProgrammeConflict/index.js';
+import SaveTemplateSheet from '../../../components/SaveTemplateSheet/index.js';
 import {useEditor} from './context.js';
 import DetailsFields from './DetailsFields.js';
 import ProgressionSheet from './item/ProgressionSheet.js';
@@ -46,6 +47,13 @@ export default function Sheets({sheet, work, place}) {
           group={group}
           itemKey={sheet.itemKey}
           week={sheet.week}
+        />
+      );
+    case 'template':
+      return (
+        <SaveTemplateSheet
+          programme={contentOf(work.plan)}
+          onClose={closeSheet}
         />
       );
     case 'conflict':

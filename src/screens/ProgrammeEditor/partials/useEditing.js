@@ -21,7 +21,7 @@ function placeOf(exerciseId, {groups}) {
  * week, reveal}; one that a save was stopped at also has a `field` and a `message`.
  */
 export function useEditing(work, exerciseId) {
-  const {plan, client, weeks, thisWeek, nowWeek} = work;
+  const {plan, client, weeks, thisWeek, nowWeek, publishedPlan} = work;
   const {edit, ...history} = useHistory(work);
   const [place, goTo] = useState(() => placeOf(exerciseId, plan));
   const [sheet, setSheet] = useState(null);
@@ -44,6 +44,7 @@ export function useEditing(work, exerciseId) {
       weeks,
       thisWeek,
       nowWeek,
+      publishedPlan,
       goTo,
       editPlan,
       editGroup,
@@ -52,7 +53,7 @@ export function useEditing(work, exerciseId) {
       openSheet: (name, about) => setSheet({name, ...about}),
       closeSheet: () => setSheet(null),
     };
-  }, [client, edit, library, nowWeek, thisWeek, weeks]);
+  }, [client, edit, library, nowWeek, publishedPlan, thisWeek, weeks]);
 
   const group = withKey(plan.groups, place.groupKey) ?? plan.groups[0];
   return {editor, history, place, group, sheet};

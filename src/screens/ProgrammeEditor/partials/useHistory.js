@@ -1,47 +1,69 @@
 import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
-const STEPS_KEPT = 100;
+const MAX_UNDO_DEPTH = 100;
+
+// A snapshot includes `baseVersion`, so undoing past another user's save
+// raises a conflict instead of silently reverting their change.
+const takeSnapshot = ({plan, baseVersion}) => ({plan, baseVersion});
 
 /**
- * `edit(change, {typing, baseVersion})` with undo and redo. Edits in a row that
- * name the same field as `typing` are undone as one.
+ * `edit(change, {typing, baseVersion})` with undo and redo. Consecutive edits
+ * with the same `typing` key are undone together.
  */
 export function useHistory(work) {
   const [{past, future}, setHistory] = useState({past: [], future: []});
-  const latest = useRef(work);
+  const workRef = useRef(work);
   useLayoutEffect(() => {
-    latest.current = work;
+    workRef.current = work;
   });
 
   const edit = useCallback((change, {typing, baseVersion} = {}) => {
-    const {plan, setPlan} = latest.current;
-    const next = change(plan);
-    latest.current = {plan: next, setPlan};
-    setPlan(next, baseVersion);
-    if (next === plan) return;
+    const previous = workRef.current;
+    const plan = change(previous.plan);
+    workRef.current = {...previous, plan};
+    previous.setPlan(plan, baseVersion);
+    if (plan === previous.plan) return;
     setHistory((history) => ({
       past:
         typing && typing === history.typing
           ? history.past
-          : [plan, ...history.past].slice(0, STEPS_KEPT),
+          : [takeSnapshot(previous), ...history.past].slice(0, MAX_UNDO_DEPTH),
       future: [],
       typing,
     }));
   }, []);
 
-  function travel(plan, history) {
-    if (!plan) return;
-    // A field with the focus would go on showing what was typed in it.
+  function restoreSnapshot(snapshot, nextHistory) {
+    if (!snapshot) return;
+    // A focused input keeps its typed text until it blurs.
     Keyboard.dismiss();
-    work.setPlan(plan);
-    setHistory(history);
+    work.setPlan(snapshot.plan, snapshot.baseVersion);
+    setHistory(nextHistory);
   }
 
   const undo = () =>
-    travel(past[0], {past: past.slice(1), future: [work.plan, ...future]});
+    restoreSnapshot(past[0], {
+      past: past.slice(1),
+      future: [takeSnapshot(work), ...future],
+    });
   const redo = () =>
-    travel(future[0], {past: [work.plan, ...past], future: future.slice(1)});
+    restoreSnapshot(future[0], {
+      past: [takeSnapshot(work), ...past],
+      future: future.slice(1),
+    });
+
+  /** Call after saving, so undoing past `savedVersion` raises no conflict. */
+  function rebaseSnapshots(savedVersion) {
+    const rebaseSnapshot = (snapshot) =>
+      snapshot.baseVersion === work.baseVersion
+        ? {...snapshot, baseVersion: savedVersion}
+        : snapshot;
+    setHistory((history) => ({
+      past: history.past.map(rebaseSnapshot),
+      future: history.future.map(rebaseSnapshot),
+    }));
+  }
 
   function onKeyDown(event) {
     if (!(event.ctrlKey || event.metaKey) || event.key.toLowerCase() !== 'z')
@@ -55,6 +77,7 @@ export function useHistory(work) {
     edit,
     undo,
     redo,
+    rebaseSnapshots,
     onKeyDown,
     canUndo: past.length > 0,
     canRedo: future.length > 0,

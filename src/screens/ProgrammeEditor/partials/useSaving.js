@@ -6,7 +6,7 @@ import {useToast} from '../../../hooks/index.js';
 import {useSaveWork} from '../../../hooks/programmeWork/useSaveWork.js';
 
 /** The ways to save. Each first leads to whatever would stop it. */
-export function useSaving(work, params, {goTo, openSheet}) {
+export function useSaving(work, params, {goTo, openSheet}, history) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -25,6 +25,7 @@ export function useSaving(work, params, {goTo, openSheet}) {
   }
 
   function onSaved({id, version}) {
+    history.rebaseSnapshots(version);
     toast(t('programmes.editor.saved', {version}));
     navigation.replaceParams({clientId: work.clientId, programmeId: id});
   }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {itemInWeek, MEASURE_FIELDS} from '../../../../../domain/doses.js';
+import {withKey} from '../../../../../domain/programmes/plan.js';
 import {setTargets} from '../../../../../domain/programmes/weekly.js';
 import {sizes, space} from '../../../../assets/styles/index.js';
 import {Row} from '../../../../components/index.js';
@@ -25,12 +26,20 @@ const amountFields = (dose) =>
 /** One item's dose in one week. Changes reach later weeks too, unless told not to. */
 export default function DoseEditor({group, item, place, week, children}) {
   const wide = useWide();
-  const {editItem} = useEditor();
+  const {editItem, publishedPlan, thisWeek} = useEditor();
   const ref = useReveal(place);
   const [only, setOnly] = useState(false);
   const [isUnfolded, setIsUnfolded] = useState(false);
   const showsAll = wide || isUnfolded || Boolean(place.field);
   const dose = itemInWeek(item, week);
+  const publishedItems =
+    withKey(publishedPlan?.groups ?? [], group.key)?.items ?? [];
+  const isPublished = publishedItems.some(
+    ({exerciseId}) => exerciseId === item.exerciseId,
+  );
+  // An unpublished item has no past weeks to preserve, so its first dose applies from week 1.
+  const isFirstDose = !isPublished && !only && week === thisWeek;
+  const scope = {week: isFirstDose ? 1 : week, only};
 
   const editing = (apply) => (fields, isTyping) =>
     editItem(group.key, item.key, (current) => apply(current, fields), {
@@ -38,7 +47,7 @@ export default function DoseEditor({group, item, place, week, children}) {
         isTyping && [group.key, item.key, week, Object.keys(fields)].join(),
     });
   const setDose = editing((current, fields) =>
-    setTargets(current, fields, {week, only}),
+    setTargets(current, fields, scope),
   );
   const setFields = editing((current, fields) => ({...current, ...fields}));
 

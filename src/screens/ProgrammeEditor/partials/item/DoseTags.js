@@ -24,7 +24,7 @@ export default function DoseTags({groupKey, item, week, onUnfold}) {
   };
 
   return (
-    <Row wrap style={styles.tags}>
+    <Row wrap gap={null} style={styles.tags}>
       {titles.map((title) => (
         <Tag key={title} tone="info" title={title} {...progressing} />
       ))}
@@ -48,4 +48,4 @@ export default function DoseTags({groupKey, item, week, onUnfold}) {
   );
 }
 
-const styles = StyleSheet.create({tags: {rowGap: 0, columnGap: 6}});
+const styles = StyleSheet.create({tags: {columnGap: 6}});

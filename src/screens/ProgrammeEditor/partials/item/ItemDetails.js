@@ -3,10 +3,12 @@ import {StyleSheet} from 'react-native';
 import {SIDES} from '../../../../../domain/programmes/schema.js';
 import {space} from '../../../../assets/styles/index.js';
 import {ChipGroup, Row, TextField} from '../../../../components/index.js';
+import {useWide} from '../../../../hooks/index.js';
 import {problemAt} from '../context.js';
 
 export default function ItemDetails({dose, place, setDose, setFields}) {
   const {t} = useTranslation();
+  const wide = useWide();
   const bind = (field, set) => ({
     label: t(`programmes.item.${field}`),
     placeholder: t(`programmes.item.examples.${field}`),
@@ -35,14 +37,14 @@ export default function ItemDetails({dose, place, setDose, setFields}) {
       />
       <TextField
         {...bind('notes', (notes) => setFields({notes}, true))}
-        lines={2}
+        lines={wide ? 1 : 2}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  details: {marginTop: space.sm, columnGap: space.md},
+  details: {marginTop: space.sm},
   side: {flexShrink: 1},
   resistance: {flexGrow: 1, flexBasis: 140},
   notes: {flexGrow: 4, flexBasis: 240},

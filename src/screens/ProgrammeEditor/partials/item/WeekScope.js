@@ -22,7 +22,7 @@ export default function WeekScope({
   });
 
   return (
-    <Row wrap style={styles.scope}>
+    <Row wrap gap={null} style={styles.scope}>
       <Row gap={null}>
         <IconButton
           icon={mdiChevronLeft}
@@ -57,6 +57,6 @@ export default function WeekScope({
 }
 
 const styles = StyleSheet.create({
-  scope: {flex: 1, rowGap: 0, columnGap: space.md},
+  scope: {flex: 1, columnGap: space.sm},
   name: {alignItems: 'center'},
 });

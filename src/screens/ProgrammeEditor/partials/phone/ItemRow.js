@@ -27,6 +27,7 @@ export default memo(function ItemRow({groupKey, item, index, open}) {
           aria-expanded={Boolean(open)}
           onPress={() => goTo({groupKey, itemKey: open ? null : item.key})}
           style={styles.summary}
+          shadeStyle={styles.pressOverlay}
         >
           <ExerciseThumb exercise={exercises[item.exerciseId] ?? item} />
           <View style={styles.texts}>
@@ -53,7 +54,7 @@ export default memo(function ItemRow({groupKey, item, index, open}) {
   );
 });
 
-const useStyles = makeStyles(({colors, space}) => ({
+const useStyles = makeStyles(({colors, sizes, space}) => ({
   item: {
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
@@ -67,5 +68,6 @@ const useStyles = makeStyles(({colors, space}) => ({
     paddingVertical: space.md,
     paddingRight: space.md,
   },
+  pressOverlay: {left: -sizes.target},
   texts: {flex: 1},
 }));

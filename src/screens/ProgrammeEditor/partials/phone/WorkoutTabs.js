@@ -18,6 +18,7 @@ export default function WorkoutTabs({plan, openKey}) {
   return (
     <Row
       wrap
+      gap={null}
       role="group"
       aria-label={t('programmes.workout.all')}
       style={styles.tabs}
@@ -42,5 +43,5 @@ export default function WorkoutTabs({plan, openKey}) {
 }
 
 const styles = StyleSheet.create({
-  tabs: {rowGap: 0, columnGap: 6, marginVertical: -space.xs},
+  tabs: {columnGap: 6, marginVertical: -space.xs},
 });

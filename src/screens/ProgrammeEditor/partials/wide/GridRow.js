@@ -78,6 +78,7 @@ export default memo(function GridRow({
           aria-expanded={Boolean(open)}
           onPress={() => toggle(open, openWeek)}
           style={styles.name}
+          shadeStyle={styles.pressOverlay}
         >
           <Text variant="label">
             {item.name}
@@ -129,6 +130,7 @@ const useStyles = makeStyles(({colors, sizes, space}) => ({
     paddingHorizontal: space.md,
     paddingVertical: 6,
   },
+  pressOverlay: {left: -sizes.target},
   fixed: {backgroundColor: colors.subtle},
   changed: {backgroundColor: colors.warningFill},
   open: {boxShadow: `inset 0 0 0 2px ${colors.accent}`},

@@ -1,19 +1,26 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {WEEKDAYS} from '../../../../../domain/programmes/plan.js';
 import {makeStyles} from '../../../../assets/styles/index.js';
 import {Chip, Field, Text, Touchable} from '../../../../components/index.js';
 import {useWide} from '../../../../hooks/index.js';
 import {useWorkouts} from './useWorkouts.js';
 
+const MIN_TILE_WIDTH = 34;
+
 function DayTile({title, selected, ...props}) {
+  const {fontScale} = useWindowDimensions();
   const styles = useStyles();
   return (
     <Touchable
       aria-checked={selected}
       {...props}
-      style={[styles.tile, selected && styles.chosen]}
+      style={[
+        styles.tile,
+        {flexBasis: MIN_TILE_WIDTH * fontScale},
+        selected && styles.chosen,
+      ]}
     >
       <Text variant="label" tone={selected ? 'onPrimary' : 'ink'}>
         {title}
@@ -51,11 +58,12 @@ export default memo(function Weekdays({groupKey, weekdays, error}) {
 });
 
 const useStyles = makeStyles(({colors, radius, sizes}) => ({
-  days: {flexDirection: 'row', flexWrap: 'wrap', gap: 2},
+  days: {flexDirection: 'row', flexWrap: 'wrap', gap: 3},
   chips: {gap: 6},
   tile: {
     flexGrow: 1,
-    minWidth: 34,
+
+    backgroundColor: colors.canvas,
     minHeight: sizes.target,
     alignItems: 'center',
     justifyContent: 'center',
