@@ -12,6 +12,17 @@ const addJob = prepared(
 export const enqueue = ({db}, task, payload = {}, {key = null} = {}) =>
   addJob(db, task, JSON.stringify(payload), key);
 
+const unlockStalledWorkers = prepared(`
+  select from graphile_worker.force_unlock_workers(array(
+    select locked_by from graphile_worker.jobs where locked_at < now() - interval '1 minute'))`);
+
+/**
+ * A killed process or a lost connection leaves jobs locked, and the queue would
+ * wait four hours to retry them. This unlocks all jobs of such a process, so one
+ * that is still running may run twice.
+ */
+export const unlockStalledJobs = ({db}) => unlockStalledWorkers(db);
+
 export const workerOptions = ({queuePool, log}) => ({
   pgPool: queuePool,
   noHandleSignals: true,

@@ -11,12 +11,14 @@ import {
 } from '../notifications/pushes.js';
 import {eraseLeavers} from '../privacy/erasure.js';
 import {publishScheduled} from '../programmes/publishing.js';
+import {unlockStalledJobs} from './queue.js';
 
 /**
  * What runs every 15 minutes, in this order. Each takes the services, reads
  * what is due from their clock, and is safe to repeat or to run twice at once.
  */
 export const scheduledSteps = {
+  unlockStalledJobs,
   publishScheduled,
   sweepRules,
   sendWaitingPushes,

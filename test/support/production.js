@@ -84,7 +84,13 @@ export async function deploy() {
         reject(Object.assign(new Error(complaint.trim()), {exitCode})),
       );
     });
-    return {port, url: `https://localhost:${port}`, pid: child.pid, stop};
+    return {
+      port,
+      url: `https://localhost:${port}`,
+      pid: child.pid,
+      child,
+      stop,
+    };
   }
 
   return {
