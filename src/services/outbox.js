@@ -167,7 +167,12 @@ export function createOutbox({
     },
 
     /** For an account that is gone, whose items can never be sent. */
-    clear: () => storage.removeAll(prefix),
+    async clear() {
+      await storage.removeAll(prefix);
+      await Promise.all(
+        items.map((item) => kinds[item.kind].discarded?.(item, context)),
+      );
+    },
 
     stop() {
       stopped = true;

@@ -1,26 +1,23 @@
-import range from 'lodash/range.js';
 import sharp from 'sharp';
 import {SESSION_COOKIE} from '../../server/accounts/sessions.js';
-import {postMessages} from '../../server/messages/posting.js';
 import {DESK, expect, test} from '../support/browser.js';
 import {picture} from '../support/media.js';
 import {deploy} from '../support/production.js';
 import {addProgramme, logOf} from '../support/records.js';
 import {MONDAY} from '../support/server.js';
 import {say} from '../support/sockets.js';
+import {
+  getMessageInput,
+  getMessageList,
+  postNumberedMessages,
+  sendMessage,
+} from '../support/threadSteps.js';
 
 const button = (page, name) => page.getByRole('button', {name});
-const input = (page) => page.getByRole('textbox', {name: 'Message'});
-const conversation = (page) => page.getByRole('log', {name: 'Conversation'});
 const notSent = (page) => button(page, 'Not sent – tap to retry');
 
 const messagesOf = async (client) =>
   (await client.get(`/threads/${client.threadId}/messages`)).items.reverse();
-
-async function write(page, text) {
-  await input(page).fill(text);
-  await button(page, /^Send$/).click();
-}
 
 /** A portrait as cameras save it: on its side, with a note to turn it and where it was taken. */
 const portrait = () =>
@@ -86,15 +83,15 @@ test('Acceptance 9: a client’s text and photo reach the professional live, wit
 
     await button(phone, 'Say hello').click();
     await attach(phone, await portrait());
-    await write(phone, 'A bit swollen. Is <b>that</b> normal?');
+    await sendMessage(phone, 'A bit swollen. Is <b>that</b> normal?');
     await expect(button(desk, /Sam Rivera.*1 unread/)).toBeVisible();
-    await expect(conversation(phone)).toContainText('· Sent');
+    await expect(getMessageList(phone)).toContainText('· Sent');
 
     await desk.getByRole('tab', {name: 'Messages, 1 unread'}).click();
     await button(desk, /Sam Rivera A bit swollen.*1 unread/).click();
-    await expect(conversation(desk)).toContainText('Is <b>that</b> normal?');
+    await expect(getMessageList(desk)).toContainText('Is <b>that</b> normal?');
     await expect(desk.getByRole('tab', {name: /^Messages$/})).toBeVisible();
-    await expect(conversation(phone)).toContainText('· Read');
+    await expect(getMessageList(phone)).toContainText('· Read');
 
     await button(desk, 'Photo from Sam Rivera').click();
     const photo = desk
@@ -109,13 +106,15 @@ test('Acceptance 9: a client’s text and photo reach the professional live, wit
       (await sharp(await pro.get(imageUrl)).metadata()).exif,
     ).toBeUndefined();
 
-    await input(desk).pressSequentially('Yes.');
+    await getMessageInput(desk).pressSequentially('Yes.');
     await expect(phone.getByText('Maya is typing…').last()).toBeVisible();
-    await input(desk).press('Shift+Enter');
-    await input(desk).pressSequentially('Ice it.');
-    await input(desk).press('Enter');
-    await expect(conversation(phone)).toContainText(/Yes\.\nIce it\.Maya Chen/);
-    await expect(conversation(phone)).not.toContainText('typing');
+    await getMessageInput(desk).press('Shift+Enter');
+    await getMessageInput(desk).pressSequentially('Ice it.');
+    await getMessageInput(desk).press('Enter');
+    await expect(getMessageList(phone)).toContainText(
+      /Yes\.\nIce it\.Maya Chen/,
+    );
+    await expect(getMessageList(phone)).not.toContainText('typing');
   } finally {
     await release.remove();
   }
@@ -129,13 +128,13 @@ test('Case: three messages that arrive while the socket is down show in order, o
   const client = await server.addClient(pro);
   const page = await open(client, `messages/${client.threadId}`);
   const socket = await switchableSocket(page);
-  await write(page, 'Hello');
-  await expect(conversation(page)).toContainText('· Sent');
+  await sendMessage(page, 'Hello');
+  await expect(getMessageList(page)).toContainText('· Sent');
 
   await socket.cut();
   for (const n of [1, 2, 3]) await say(pro, client, `Missed ${n}`);
   socket.mend();
-  await expect(conversation(page).getByText(/^Missed/)).toHaveText([
+  await expect(getMessageList(page).getByText(/^Missed/)).toHaveText([
     'Missed 3',
     'Missed 2',
     'Missed 1',
@@ -151,27 +150,27 @@ test('unsent messages, their photos and the draft outlast a restart, then go in 
   await say(pro, client, 'How is the knee?');
   const page = await open(client, `messages/${client.threadId}`);
   const socket = await switchableSocket(page);
-  await expect(conversation(page)).toContainText('How is the knee?');
+  await expect(getMessageList(page)).toContainText('How is the knee?');
 
   await socket.cut();
   await page.context().setOffline(true);
-  await write(page, 'One');
+  await sendMessage(page, 'One');
   await attach(page, Buffer.from('Not a picture'));
-  await write(page, 'Broken');
+  await sendMessage(page, 'Broken');
   await attach(page, await portrait());
-  await write(page, 'Two');
+  await sendMessage(page, 'Two');
   await expect(notSent(page)).toHaveCount(3);
-  await input(page).fill('Half a thought');
+  await getMessageInput(page).fill('Half a thought');
   await notSent(page).first().click();
 
   await page.context().setOffline(false);
   await page.reload();
   await expect(notSent(page)).toHaveCount(3);
-  await expect(input(page)).toHaveValue('Half a thought');
+  await expect(getMessageInput(page)).toHaveValue('Half a thought');
 
   // The one that the server refuses stays, and holds up no other.
   socket.mend();
-  await expect(conversation(page).getByText('· Sent')).toHaveCount(2, {
+  await expect(getMessageList(page).getByText('· Sent')).toHaveCount(2, {
     timeout: 40_000,
   });
   await button(page, 'Delete unsent message').click();
@@ -189,17 +188,9 @@ test('scrolling back loads older messages, as far as the first', async ({
 }) => {
   const pro = await server.addPro();
   const client = await server.addClient(pro);
-  await postMessages(
-    server.services,
-    range(1, 91).map((n) => ({
-      clientId: client.clientId,
-      senderId: pro.id,
-      text: `Note ${n}.`,
-      automated: n === 1,
-    })),
-  );
+  await postNumberedMessages(server, pro, client, 90);
   const page = await open(client, `messages/${client.threadId}`);
-  const list = conversation(page);
+  const list = getMessageList(page);
   await expect(list.getByText('Note 90.')).toBeInViewport();
   await list.hover();
   await expect(async () => {
@@ -227,9 +218,9 @@ test('a reply from a log quotes that workout, and an away notice shows above the
 
   await button(desk, 'Reply').click();
   await expect(button(desk, 'Don’t quote this workout')).toBeVisible();
-  await write(desk, 'Well done');
+  await sendMessage(desk, 'Well done');
   await expect(
-    button(conversation(phone), /Knee strength.*pain 2/),
+    button(getMessageList(phone), /Knee strength.*pain 2/),
   ).toBeVisible();
   await expect(button(desk, 'Don’t quote this workout')).toBeHidden();
 

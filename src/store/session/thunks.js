@@ -61,6 +61,13 @@ const begin = (user, token) => async (dispatch, getState, services) => {
   outbox.flush();
 };
 
+async function discardDrafts({background}, context) {
+  await Promise.all([
+    ...background.map((work) => work.releaseDraftFiles?.(context)),
+    context.drafts.clear(),
+  ]);
+}
+
 /**
  * Takes the user's records off the screen and off the device. What they may yet
  * come back for stays, under their id: the outbox, and drafts if they didn't
@@ -69,7 +76,7 @@ const begin = (user, token) => async (dispatch, getState, services) => {
 export const endSession = (ending) => async (dispatch, _, services) => {
   const {device, storage, session} = services;
   if (!session) return;
-  const {drafts, outbox} = session.context;
+  const {outbox} = session.context;
   session.stop();
   Object.assign(services, {session: null, http: services.guestHttp});
   dispatch(sessionEnded(ending));
@@ -78,7 +85,7 @@ export const endSession = (ending) => async (dispatch, _, services) => {
     services.persistor.flush(),
     storage.removeAll(ENTRY_PREFIX),
     device.media.clear(),
-    ending.reason !== 'expired' && drafts.clear(),
+    ending.reason !== 'expired' && discardDrafts(services, session.context),
     ending.reason === 'deleted' && outbox.clear(),
     // A sign-out still needs them, to tell the server.
     ending.reason !== 'signedOut' && device.credentials.clear(),
