@@ -5,7 +5,7 @@ export const buildTeamInviteEmail = ({publicUrl}, inviter, team) => ({
   heading: `Join ${team.name}`,
   paragraphs: [
     `${inviter.name} has invited you to their team on Stepwell, where colleagues share templates and look after clients together.`,
-    'Sign in with this address to accept or decline. If you’re new to Stepwell, create a professional account with it first.',
+    'Sign in with this address and open Team in Settings to accept or decline. If you’re new to Stepwell, create a professional account with it first.',
   ],
   button: {label: 'See the invite', url: `${publicUrl}/app/settings/team`},
   footnote: `This invite lasts ${INVITE_DAYS} days. If you weren’t expecting it, you can ignore it.`,

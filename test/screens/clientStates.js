@@ -38,6 +38,7 @@ const states = {
   'messages-empty': {user: 'longNameClient', path: 'messages'},
 
   settings: {path: 'settings'},
+  'care-team': {path: 'settings/care-team'},
   'time-zone': {path: 'settings/time-zone'},
   'change-email': {path: 'settings/email'},
   passkeys: {path: 'settings/passkeys'},

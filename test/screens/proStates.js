@@ -27,6 +27,19 @@ const states = {
   'record-details': {path: 'clients/:sam/details'},
   'record-messages': {path: 'clients/:ben/messages'},
   'record-access': {path: 'clients/:sam/access'},
+  'record-notes': {
+    path: 'clients/:sam/notes',
+    steps: [{button: 'Earlier text'}],
+  },
+  'record-new-measure': {
+    path: 'clients/:priya/progress',
+    steps: [{button: 'Add measure'}, {button: /^Something else/}],
+  },
+  'record-care-team': {path: 'clients/:sam/care-team'},
+  'record-hand-over': {
+    path: 'clients/:noor/care-team',
+    steps: [{button: 'Hand over'}],
+  },
   log: {path: 'logs/:otherLogId'},
   'clinic-log': {path: 'clients/:sam/log'},
 
@@ -54,6 +67,8 @@ const states = {
   thread: {user: 'jonas', path: 'messages/:threadId'},
 
   settings: {path: 'settings'},
+  team: {path: 'settings/team'},
+  'team-empty': {user: 'newPro', path: 'settings/team'},
   profile: {path: 'settings/profile'},
   deletion: {path: 'settings/deletion'},
 };

@@ -1,11 +1,13 @@
 import {useWide} from '../../hooks/index.js';
 import {Column, Columns, QueryState, Skeleton} from '../index.js';
+import MeasuresSection from '../MeasuresSection/index.js';
 import AdherenceCard from './AdherenceCard.js';
 import ExerciseCard from './ExerciseCard.js';
 import Highlights from './Highlights.js';
 import NoProgress from './NoProgress.js';
 import {EarlierLogsNotice, PendingLogsNotice} from './Notices.js';
 import PainEffortCard from './PainEffortCard.js';
+import {useTimeline} from './useTimeline.js';
 
 const WIDE_CHART_HEIGHT = 160;
 
@@ -32,6 +34,7 @@ function WorkoutCharts({progress}) {
 }
 
 function Sections({clientId, progress, onWeekCountChange}) {
+  const timeline = useTimeline(progress);
   const hasHistory =
     progress.lastLogDate !== null ||
     progress.weeks.some(({dueCount}) => dueCount > 0);
@@ -44,6 +47,7 @@ function Sections({clientId, progress, onWeekCountChange}) {
         onWeekCountChange={onWeekCountChange}
       />
       {hasHistory ? <WorkoutCharts progress={progress} /> : <NoProgress />}
+      <MeasuresSection clientId={clientId} {...timeline} />
     </>
   );
 }

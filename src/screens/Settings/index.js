@@ -6,6 +6,7 @@ import Preferences from './partials/Preferences.js';
 import Privacy from './partials/Privacy.js';
 import ProfileCard from './partials/ProfileCard.js';
 import SigningIn from './partials/SigningIn.js';
+import TeamSection from './partials/TeamSection.js';
 
 export default function Settings() {
   const {t} = useTranslation();
@@ -17,6 +18,7 @@ export default function Settings() {
       <ProfileCard user={user} />
       <Columns>
         <Column>
+          <TeamSection user={user} />
           <Preferences user={user} />
         </Column>
         <Column>

@@ -1,5 +1,6 @@
 import {
   mdiAlertOutline,
+  mdiBullseyeArrow,
   mdiPencilOutline,
   mdiPhoneOutline,
   mdiPlus,
@@ -20,6 +21,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/index.js';
+import {useStageCriteria} from '../../../components/StageCriteria/useStageCriteria.js';
 import {useFormat, useToday} from '../../../hooks/index.js';
 import StageBars from './StageBars.js';
 import StageSheet from './StageSheet.js';
@@ -76,6 +78,30 @@ function Details({client}) {
   );
 }
 
+function StageButton({client, onPress}) {
+  const {t} = useTranslation();
+  const criteria = useStageCriteria(client);
+  const stage = t(`common.stages.${client.stage}`);
+  const summary = criteria
+    ? t('measures.criteria.summary', criteria.textParams)
+    : undefined;
+  return (
+    <Touchable
+      label={t('clients.stages.change', {stage})}
+      accessibilityHint={summary}
+      onPress={onPress}
+      style={styles.stage}
+    >
+      <Column gap="sm">
+        <StageBars stage={client.stage} />
+        {criteria && (
+          <Tag tone={criteria.tone} icon={mdiBullseyeArrow} title={summary} />
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
 export default function ProfileCard({client}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -101,13 +127,7 @@ export default function ProfileCard({client}) {
   }
   return (
     <Card>
-      <Touchable
-        label={t('clients.stages.change', {stage: t(`common.stages.${stage}`)})}
-        onPress={() => setChangingStage(true)}
-        style={styles.stage}
-      >
-        <StageBars stage={stage} />
-      </Touchable>
+      <StageButton client={client} onPress={() => setChangingStage(true)} />
       {hasDetails ? (
         <Row top>
           <Details client={client} />

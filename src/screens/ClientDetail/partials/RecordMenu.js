@@ -1,4 +1,5 @@
 import {
+  mdiAccountGroupOutline,
   mdiAccountOffOutline,
   mdiArchiveOutline,
   mdiDeleteOutline,
@@ -55,6 +56,7 @@ export default function RecordMenu({client}) {
   const items = [
     writable && item('details', mdiPencilOutline, go('ClientProfile')),
     writable && item('stage', mdiSignalCellular3, show(StageSheet)),
+    item('careTeam', mdiAccountGroupOutline, go('CareTeam')),
     item('access', mdiHistory, go('AccessHistory')),
     status === 'active' &&
       !client.pause &&

@@ -2,11 +2,13 @@ import {
   mdiCalendarCheckOutline,
   mdiChartLine,
   mdiMessageOutline,
+  mdiNoteTextOutline,
 } from '@mdi/js';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {useTabNavigator} from '../../../components/index.js';
 import ThreadView from '../../../components/ThreadView/index.js';
+import NotesTab from './notes/NotesTab.js';
 import Overview from './Overview.js';
 import ProgressTab from './ProgressTab.js';
 
@@ -22,6 +24,11 @@ const TABS = [
     name: 'ClientProgress',
     icon: mdiChartLine,
     render: (client) => <ProgressTab client={client} />,
+  },
+  {
+    name: 'ClientNotes',
+    icon: mdiNoteTextOutline,
+    render: (client) => <NotesTab client={client} />,
   },
   {
     name: 'ClientMessages',

@@ -9,6 +9,7 @@ import {
   SelectField,
   Sheet,
 } from '../../../components/index.js';
+import StageCriteria from '../../../components/StageCriteria/index.js';
 import {useFormat, useToast} from '../../../hooks/index.js';
 import {useChangeClientMutation} from '../../../store/clients/api.js';
 
@@ -45,6 +46,7 @@ export default function StageSheet({client, onClose}) {
         value={stage}
         onChange={setStage}
       />
+      <StageCriteria client={client} />
       <Section title={t('clients.stages.history')}>
         <Card list>
           {client.stageHistory.map((change, index) => (
