@@ -16,7 +16,12 @@ import {releaseServerUrl} from './serverUrl.js';
 import {copyText, shareText} from './sharing.js';
 import {createStorage} from './storage.js';
 import {createTransfers} from './transfers.js';
-import {keepAwake, signalTimerEnd, speech} from './workoutAids.js';
+import {
+  enableTimerSignal,
+  keepAwake,
+  signalTimerEnd,
+  speech,
+} from './workoutAids.js';
 
 /** The Device of iOS and Android, as src/services/device.js describes it. */
 export function createPhoneDevice({
@@ -55,6 +60,7 @@ export function createPhoneDevice({
     copyText,
     speech,
     keepAwake,
+    enableTimerSignal,
     signalTimerEnd,
     // A phone closes an app without asking it.
     warnBeforeClosing: () => () => {},

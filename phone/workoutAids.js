@@ -33,4 +33,7 @@ export function keepAwake() {
   };
 }
 
+// Vibration needs no setup.
+export const enableTimerSignal = () => () => Vibration.cancel();
+
 export const signalTimerEnd = () => Vibration.vibrate(TIMER_PATTERN);

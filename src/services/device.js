@@ -47,6 +47,7 @@ import {createContext} from 'react';
  *   copyText(text)
  *   speech                    {speak(text), stop()}; speak resolves when it falls silent
  *   keepAwake()               returns the function that lets the screen sleep again
+ *   enableTimerSignal()       call before a timer can start; returns its cleanup
  *   signalTimerEnd()          a sound or a vibration
  *   warnBeforeClosing()       a browser asks before the page closes; returns its undo
  *   reload()                  loads the page again; null on phones

@@ -55,7 +55,8 @@ export const contract = [
     ],
     expected: [
       'DateInput FormScroll Image KeyboardAvoider Root TimeInput Video clock ' +
-        'copyText credentials files foreground keepAwake locale media name ' +
+        'copyText credentials enableTimerSignal files foreground keepAwake ' +
+        'locale media name ' +
         'network openSocket passkeys permissions platform push reload serverUrl ' +
         'shareText signalTimerEnd speech storage warnBeforeClosing',
       'download filmVideo hasCamera keep pickDocument pickPhoto pickVideo ' +

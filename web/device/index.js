@@ -11,7 +11,12 @@ import {permissions} from './permissions.js';
 import {foreground, network, warnBeforeClosing} from './presence.js';
 import {copyText, shareText} from './sharing.js';
 import {storage} from './storage.js';
-import {keepAwake, signalTimerEnd, speech} from './workoutAids.js';
+import {
+  enableTimerSignal,
+  keepAwake,
+  signalTimerEnd,
+  speech,
+} from './workoutAids.js';
 
 // The server sets and clears an HttpOnly cookie, which scripts never see.
 const credentials = {
@@ -43,6 +48,7 @@ export function createBrowserDevice({push = null} = {}) {
     copyText,
     speech,
     keepAwake,
+    enableTimerSignal,
     signalTimerEnd,
     warnBeforeClosing,
     reload: () => location.reload(),

@@ -1,3 +1,4 @@
+import once from 'lodash/once.js';
 import {foreground} from './presence.js';
 
 const CHIME = {hertz: 880, seconds: 0.8, volume: 0.3};
@@ -30,14 +31,30 @@ export function keepAwake() {
   };
 }
 
+const getAudioContext = once(() => new AudioContext());
+
+/** Safari starts an AudioContext only during a user gesture, and a timer ends without one. */
+export function enableTimerSignal() {
+  let audio;
+  function resumeAudio() {
+    audio = getAudioContext();
+    audio.resume();
+  }
+  document.addEventListener('click', resumeAudio, {capture: true});
+  return () => {
+    document.removeEventListener('click', resumeAudio, {capture: true});
+    audio?.suspend();
+  };
+}
+
 export function signalTimerEnd() {
-  const audio = new AudioContext();
+  const audio = getAudioContext();
+  const endTime = audio.currentTime + CHIME.seconds;
   const tone = new OscillatorNode(audio, {frequency: CHIME.hertz});
   const fade = new GainNode(audio);
-  fade.gain.setValueAtTime(CHIME.volume, 0);
-  fade.gain.exponentialRampToValueAtTime(0.001, CHIME.seconds);
+  fade.gain.setValueAtTime(CHIME.volume, audio.currentTime);
+  fade.gain.exponentialRampToValueAtTime(0.001, endTime);
   tone.connect(fade).connect(audio.destination);
-  tone.onended = () => audio.close();
   tone.start();
-  tone.stop(CHIME.seconds);
+  tone.stop(endTime);
 }

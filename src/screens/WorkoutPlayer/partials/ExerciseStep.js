@@ -17,6 +17,7 @@ import ExerciseGuide from './ExerciseGuide.js';
 import SkipSheet from './SkipSheet.js';
 import StepBar from './StepBar.js';
 import Timer from './Timer.js';
+import {useDoubleTapGuard} from './useDoubleTapGuard.js';
 
 export default function ExerciseStep({
   entry: {session, update, whenValid},
@@ -30,8 +31,10 @@ export default function ExerciseStep({
   const format = useFormat();
   const [skipping, setSkipping] = useState(false);
   const {about, position, rounds} = session;
+  // The second half of a double tap would mark this exercise done unseen.
+  const isTapGuarded = useDoubleTapGuard(position > 0);
   const allDone = rounds[position].sets.every(({done}) => done);
-  const place = t('today.player.place', {
+  const positionText = t('today.player.position', {
     number: position + 1,
     total: rounds.length,
   });
@@ -44,8 +47,8 @@ export default function ExerciseStep({
       title={about.workoutName}
       subtitle={
         about.dueDate === today
-          ? place
-          : `${place} · ${format.day(about.dueDate)}`
+          ? positionText
+          : `${positionText} · ${format.day(about.dueDate)}`
       }
       below={<StepBar position={position} total={rounds.length} />}
       offlineText={t('common.connection.offlineSaving')}
@@ -66,6 +69,7 @@ export default function ExerciseStep({
           <Button
             title={t(allDone ? 'today.player.next' : 'today.player.allDone')}
             iconRight={mdiChevronRight}
+            disabled={isTapGuarded}
             onPress={whenValid(() => update(finishExercise))}
           />
         </>

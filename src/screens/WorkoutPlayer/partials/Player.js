@@ -8,13 +8,14 @@ import ExerciseStep from './ExerciseStep.js';
 import FinishStep from './FinishStep.js';
 
 export default function Player({plan, prescription}) {
-  const {keepAwake} = useDevice();
+  const {enableTimerSignal, keepAwake} = useDevice();
   const entry = useLogSession(getWorkoutDraftKey(prescription), () => ({
     ...newSession(plan, prescription),
     // For an exercise that a later version drops while this one is under way.
     exercises: exercisesOf(plan, prescription.targets),
   }));
   useEffect(() => keepAwake(), [keepAwake]);
+  useEffect(() => enableTimerSignal(), [enableTimerSignal]);
 
   const {position, about} = entry.session;
   const item = about.targets[position];

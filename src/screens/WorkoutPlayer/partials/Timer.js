@@ -1,6 +1,7 @@
 import {mdiTimerOutline} from '@mdi/js';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
   endTimer,
   secondsLeft,
@@ -16,17 +17,15 @@ const TICK_MS = 250;
 // A timer that ran out while the app was closed ends without a sound.
 const SIGNAL_WITHIN_SECONDS = 3;
 
-const clockFace = (seconds) =>
+const formatCountdown = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
-function Bar({title, action, ...props}) {
+function TimerBar({action, children}) {
   const styles = useStyles();
   return (
     <Row style={styles.bar}>
       <Icon path={mdiTimerOutline} tone="link" />
-      <Text {...props} variant="strong" tone="link" style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.content}>{children}</View>
       <Button fit small variant="clear" {...action} />
     </Row>
   );
@@ -34,6 +33,7 @@ function Bar({title, action, ...props}) {
 
 function Countdown({timer, update}) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {clock, signalTimerEnd} = useDevice();
   const [left, setLeft] = useState(() => secondsLeft(timer, clock.now()));
 
@@ -52,16 +52,26 @@ function Countdown({timer, update}) {
   }, [left, signalTimerEnd, update]);
 
   return (
-    <Bar
-      role="timer"
-      title={t(`today.timer.${timer.kind}`, {
-        time: clockFace(Math.max(left, 0)),
-      })}
+    <TimerBar
       action={{
         title: t('today.timer.stop', {context: timer.kind}),
         onPress: () => update(stopTimer),
       }}
-    />
+    >
+      <Row accessible wrap role="timer" style={styles.countdown}>
+        <Text
+          variant="hero"
+          tone="link"
+          maxFontSizeMultiplier={1.2}
+          style={styles.digits}
+        >
+          {formatCountdown(Math.max(left, 0))}
+        </Text>
+        <Text variant="strong" tone="link" maxFontSizeMultiplier={1.4}>
+          {t(`today.timer.${timer.kind}`)}
+        </Text>
+      </Row>
+    </TimerBar>
   );
 }
 
@@ -76,27 +86,32 @@ export default function Timer({session, update}) {
   const offer = timerOnOffer(session);
   return (
     offer && (
-      <Bar
-        title={t('today.timer.offer', {
-          context: offer.kind,
-          number: offer.setIndex + 1,
-          time: clockFace(offer.seconds),
-        })}
+      <TimerBar
         action={{
           title: t('today.timer.start'),
           onPress: () => update(startTimer, offer, clock.now()),
         }}
-      />
+      >
+        <Text variant="strong" tone="link">
+          {t('today.timer.offer', {
+            context: offer.kind,
+            number: offer.setIndex + 1,
+            time: formatCountdown(offer.seconds),
+          })}
+        </Text>
+      </TimerBar>
     )
   );
 }
 
-const useStyles = makeStyles(({colors, radius, sizes}) => ({
+const useStyles = makeStyles(({colors, radius, sizes, space}) => ({
   bar: {
     width: '100%',
     paddingLeft: sizes.cardPadding,
     backgroundColor: colors.tint,
     borderRadius: radius.control,
   },
-  title: {flex: 1, fontVariant: ['tabular-nums']},
+  content: {flex: 1},
+  countdown: {paddingVertical: space.xs, rowGap: 0},
+  digits: {fontVariant: ['tabular-nums']},
 }));
