@@ -115,7 +115,7 @@ export default {
       'Whoever made a log can correct it for {{days}} days. Send a message if something in it is wrong.',
   },
   clinic: {
-    title: 'Log in clinic',
+    title: 'Log a session',
     date: 'Date',
     futureDate: 'Choose today or an earlier day.',
     due: 'Due that day',

@@ -33,6 +33,10 @@ export default {
       title: 'Rest day',
       message: 'Nothing is due today. Resting is part of the programme.',
     },
+    complete: {
+      title: 'That’s everything for today',
+      message: 'There is nothing more you need to do.',
+    },
     waiting: {
       title: 'Your programme starts on {{date}}',
       message: 'You can look through it before then.',
@@ -83,7 +87,8 @@ export default {
     seen: '{{name}} has seen this.',
     emergency:
       'Stepwell isn’t for emergencies. If the pain is severe or you feel unwell, call your local emergency number.',
-    call: 'Call {{name}}: {{phone}}',
+    contact: 'To speak to {{name}}:',
+    call: 'Call {{phone}}',
     cannotCall: 'This device can’t make calls. Dial {{phone}} on a phone.',
   },
 
@@ -103,7 +108,7 @@ export default {
 
   player: {
     title: 'Workout',
-    place: 'Exercise {{number}} of {{total}}',
+    position: 'Exercise {{number}} of {{total}}',
     from: 'From {{name}}:',
     fromTeam: 'From your care team:',
     readAloud: 'Read aloud',
@@ -122,9 +127,9 @@ export default {
     toToday: 'Go to Today',
   },
   timer: {
-    rest: 'Rest {{time}}',
-    hold: 'Hold {{time}}',
-    set: 'Keep going {{time}}',
+    rest: 'Rest',
+    hold: 'Hold',
+    set: 'Keep going',
     offer_hold: 'Hold for {{time}}',
     offer_set: 'Set {{number}} · {{time}}',
     start: 'Start timer',

@@ -1,5 +1,5 @@
 import {Button as BaseButton} from '@rneui/themed';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, PixelRatio, StyleSheet, View} from 'react-native';
 import {makeStyles, useColors} from '../../assets/styles/index.js';
 import {useBusyPress} from '../../hooks/useBusyPress.js';
 import {useGround} from './ground.js';
@@ -94,7 +94,12 @@ export default function Button({
 
 const useStyles = makeStyles(({radius, sizes, space}) => ({
   shape: {borderRadius: radius.control},
-  share: {flexGrow: 1, flexBasis: 120},
+  // With large text, a row wraps before a button's title has to.
+  share: {
+    flexGrow: 1,
+    flexBasis: 120 * PixelRatio.getFontScale(),
+    maxWidth: '100%',
+  },
   button: {
     minHeight: sizes.control,
     minWidth: sizes.target,

@@ -19,7 +19,12 @@ export default function Mark({size = 28, tone = 'onPrimary', named, style}) {
         </G>
       </Svg>
       {named && (
-        <Text variant="title" tone={tone} style={styles.name}>
+        <Text
+          allowFontScaling={false}
+          variant="title"
+          tone={tone}
+          style={styles.name}
+        >
           {t('common.appName')}
         </Text>
       )}

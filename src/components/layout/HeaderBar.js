@@ -13,6 +13,8 @@ import Text from '../common/Text.js';
 const BLUE = {inHeader: true, onBrand: true};
 const WHITE = {inHeader: true};
 const NAV_ICONS = {back: mdiChevronLeft, close: mdiClose};
+// The header doesn't scroll, so at full scale it would crowd out the content.
+const MAX_FONT_SCALE = 1.4;
 
 /**
  * Blue on phones and white when wide; buttons and text inside dress to suit.
@@ -62,6 +64,7 @@ export default function HeaderBar({
                 variant={wide || way === 'none' ? 'title' : 'heading'}
                 heading={1}
                 numberOfLines={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 {title}
               </Text>
@@ -71,6 +74,7 @@ export default function HeaderBar({
                 variant="small"
                 tone={wide ? 'muted' : undefined}
                 numberOfLines={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 {subtitle}
               </Text>

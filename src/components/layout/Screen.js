@@ -16,7 +16,7 @@ import HeaderBar from './HeaderBar.js';
 import InsetsTaken from './InsetsTaken.js';
 import {PageContext, usePageScroll, usePageStyle} from './page.js';
 
-function ScrollingBody({hero, onRefresh, style, children}) {
+function ScrollingBody({hero, onRefresh, scrollRef, style, children}) {
   const styles = useStyles();
   const {FormScroll} = useDevice();
   const {contentContainerStyle, ...scrolling} = usePageScroll({
@@ -26,6 +26,7 @@ function ScrollingBody({hero, onRefresh, style, children}) {
   return (
     <FormScroll
       {...scrolling}
+      ref={scrollRef}
       style={styles.fill}
       contentContainerStyle={styles.grow}
     >
@@ -65,6 +66,7 @@ export default function Screen({
   hero,
   footer,
   scroll = true,
+  scrollRef,
   width = 'normal',
   surface,
   contentStyle,
@@ -109,6 +111,7 @@ export default function Screen({
               <ScrollingBody
                 hero={hero}
                 onRefresh={onRefresh}
+                scrollRef={scrollRef}
                 style={contentStyle}
               >
                 {children}

@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {statusOf} from '../../../domain/today/days.js';
 import {prescriptionOn} from '../../../domain/today/prescription.js';
-import {Card, ListRow, Text} from '../index.js';
-import StatusTag from './StatusTag.js';
+import {Card} from '../index.js';
 import {workoutTitle} from './titles.js';
 import {useOpenWorkout} from './useOpenWorkout.js';
-import WorkoutTile from './WorkoutTile.js';
+import WorkoutRow from './WorkoutRow.js';
 
 /** One day's workouts, each with its status. */
 export default function DayCard({plan, day: {date, due}, today}) {
@@ -17,27 +16,17 @@ export default function DayCard({plan, day: {date, due}, today}) {
       {due.map((workout) => {
         const status = statusOf(workout, date, today);
         const targets = prescriptionOn(plan, workout.workoutId, date)?.targets;
-        const isMissed = status === 'missed';
         return (
-          <ListRow
+          <WorkoutRow
             key={workout.workoutId}
-            left={<WorkoutTile targets={targets} />}
             title={workoutTitle(t, workout, due)}
-            subtitle={
-              targets &&
-              !isMissed &&
-              t('today.exercises', {count: targets.length})
+            targets={targets}
+            status={status === 'ahead' ? null : status}
+            actionText={
+              status === 'missed' ? t('today.programme.logNow') : null
             }
-            right={status !== 'ahead' && <StatusTag status={status} />}
-            chevron={status === 'ahead'}
             onPress={() => open(workout, date)}
-          >
-            {isMissed && (
-              <Text variant="label" tone="link">
-                {t('today.programme.logNow')}
-              </Text>
-            )}
-          </ListRow>
+          />
         );
       })}
     </Card>

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import range from 'lodash/range.js';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,7 +12,8 @@ function ScorePicker({ref, scale, label, value, onChange, error}) {
   const styles = useStyles();
   const [lowest, highest] = SCORE_RANGES[scale];
   const scores = range(lowest, highest + 1);
-  const width = `${Math.floor(10_000 / Math.ceil(scores.length / 2)) / 100}%`;
+  const columnCount = Math.ceil(scores.length / 2);
+  const width = `${100 / columnCount}%`;
 
   return (
     <Field error={error}>
@@ -20,23 +22,32 @@ function ScorePicker({ref, scale, label, value, onChange, error}) {
           {label}
         </Text>
         <View role="radiogroup" aria-label={label} style={styles.scores}>
-          {scores.map((score) => (
-            <View key={score} style={[styles.cell, {width}]}>
-              <Touchable
-                ref={score === lowest ? ref : undefined}
-                role="radio"
-                aria-checked={score === value}
-                label={t(`logs.${scale}.score`, {score})}
-                onPress={() => onChange(score)}
-                style={[styles.score, score === value && styles.chosen]}
-              >
-                <Text
-                  variant="heading"
-                  tone={score === value ? 'onPrimary' : 'ink'}
+          {chunk(scores, columnCount).map((rowScores) => (
+            <View key={rowScores[0]} style={styles.row}>
+              {rowScores.map((score) => (
+                <Touchable
+                  key={score}
+                  ref={score === lowest ? ref : undefined}
+                  role="radio"
+                  aria-checked={score === value}
+                  label={t(`logs.${scale}.score`, {score})}
+                  onPress={() => onChange(score)}
+                  style={[styles.cell, {width}]}
+                  shadeStyle={styles.shade}
                 >
-                  {score}
-                </Text>
-              </Touchable>
+                  <View
+                    style={[styles.score, score === value && styles.selected]}
+                  >
+                    <Text
+                      variant="heading"
+                      tone={score === value ? 'onPrimary' : 'ink'}
+                      maxFontSizeMultiplier={1.6}
+                    >
+                      {score}
+                    </Text>
+                  </View>
+                </Touchable>
+              ))}
             </View>
           ))}
         </View>
@@ -57,8 +68,11 @@ export default bindable(ScorePicker);
 const GAP = 6;
 
 const useStyles = makeStyles(({colors, radius, sizes}) => ({
-  scores: {flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2},
-  cell: {padding: GAP / 2, minWidth: sizes.target + GAP},
+  scores: {margin: -GAP / 2},
+  row: {flexDirection: 'row'},
+  // The gap is part of the touch target, so six targets fit a 320-point screen.
+  cell: {padding: GAP / 2, borderRadius: radius.card},
+  shade: {margin: GAP / 2, borderRadius: radius.control},
   score: {
     minHeight: sizes.control + 2,
     alignItems: 'center',
@@ -67,5 +81,5 @@ const useStyles = makeStyles(({colors, radius, sizes}) => ({
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  chosen: {backgroundColor: colors.primary, borderColor: colors.primary},
+  selected: {backgroundColor: colors.primary, borderColor: colors.primary},
 }));

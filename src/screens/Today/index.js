@@ -22,6 +22,7 @@ import Hero from './partials/Hero.js';
 import PainNotices from './partials/PainNotices.js';
 import ProgrammeNews from './partials/ProgrammeNews.js';
 import QuietDay from './partials/QuietDay.js';
+import {useScrollToPainNotice} from './partials/useScrollToPainNotice.js';
 import Workouts from './partials/Workouts.js';
 
 export default function Today({navigation}) {
@@ -31,6 +32,8 @@ export default function Today({navigation}) {
   const format = useFormat();
   const query = usePlan();
   const day = query.currentData && todayIn(query.currentData, today);
+  const hasOpenWorkout = day?.due.some(({log}) => !log);
+  const scrollRef = useScrollToPainNotice(query.currentData);
   const hero = <Hero plan={query.currentData} day={day} today={today} />;
 
   const body = (
@@ -45,10 +48,17 @@ export default function Today({navigation}) {
             {day.kind !== 'training' && (
               <QuietDay plan={plan} day={day} today={today} />
             )}
+            {day.kind === 'training' && !hasOpenWorkout && (
+              <QuietDay
+                plan={plan}
+                day={{...day, kind: 'complete'}}
+                today={today}
+              />
+            )}
             {day.kind !== 'archived' && (
               <ProgrammeNews plan={plan} today={today} />
             )}
-            {day.due.some(({log}) => !log) && (
+            {hasOpenWorkout && (
               <SoreButton onPress={() => navigation.navigate('SoreReport')} />
             )}
           </>
@@ -58,7 +68,11 @@ export default function Today({navigation}) {
     </Column>
   );
 
-  const screen = {title: t('common.tabs.Today'), onRefresh: query.refetch};
+  const screen = {
+    title: t('common.tabs.Today'),
+    onRefresh: query.refetch,
+    scrollRef,
+  };
   return wide ? (
     <Screen {...screen} subtitle={format.date(today, 'long')}>
       <Columns>

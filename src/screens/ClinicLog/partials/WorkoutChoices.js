@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {choicesOn} from '../../../../domain/today/choices.js';
 import {statusOf} from '../../../../domain/today/days.js';
-import {Card, ListRow, Section} from '../../../components/index.js';
-import StatusTag from '../../../components/workout/StatusTag.js';
+import {Card, Section} from '../../../components/index.js';
 import {workoutTitle} from '../../../components/workout/titles.js';
-import WorkoutTile from '../../../components/workout/WorkoutTile.js';
+import WorkoutRow from '../../../components/workout/WorkoutRow.js';
 
 export default function WorkoutChoices({plan, date, today, onChoose}) {
   const {t} = useTranslation();
@@ -15,18 +14,11 @@ export default function WorkoutChoices({plan, date, today, onChoose}) {
       <Section key={kind} title={t(`logs.clinic.${kind}`)}>
         <Card list footer={kind === 'others' && t('logs.clinic.notDue')}>
           {choices.map((choice) => (
-            <ListRow
+            <WorkoutRow
               key={choice.workoutId}
-              left={<WorkoutTile targets={choice.prescription.targets} />}
               title={workoutTitle(t, choice, choices)}
-              subtitle={t('today.exercises', {
-                count: choice.prescription.targets.length,
-              })}
-              right={
-                kind === 'due' && (
-                  <StatusTag status={statusOf(choice, date, today)} />
-                )
-              }
+              targets={choice.prescription.targets}
+              status={kind === 'due' ? statusOf(choice, date, today) : null}
               onPress={() => onChoose(choice.prescription)}
             />
           ))}

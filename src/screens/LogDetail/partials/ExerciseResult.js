@@ -17,6 +17,8 @@ const VERDICTS = {
 function SetResult({number, item, entry}) {
   const {t} = useTranslation();
   const format = useFormat();
+  // No-break spaces keep a number and its unit on one line in a narrow column.
+  const formatSet = (set) => format.set(set).replace(/(\d) /g, '$1\u00a0');
   const isExtra = number > item.sets;
   const verdict = entry && (isExtra ? 'over' : compareSet(entry, item));
 
@@ -28,7 +30,7 @@ function SetResult({number, item, entry}) {
       <Text role="cell" tone="muted" style={styles.target}>
         {isExtra
           ? t('logs.detail.extra')
-          : format.set(setAsPrescribed(item)) || t('common.none')}
+          : formatSet(setAsPrescribed(item)) || t('common.none')}
       </Text>
       <Row role="cell" gap="xs" style={styles.actual}>
         <Text
@@ -37,7 +39,7 @@ function SetResult({number, item, entry}) {
           style={styles.value}
         >
           {entry
-            ? format.set(entry) || t('logs.status.done')
+            ? formatSet(entry) || t('logs.status.done')
             : t('logs.detail.notDone')}
         </Text>
         {verdict && (

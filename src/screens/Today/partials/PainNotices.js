@@ -5,7 +5,7 @@ import {Linking} from 'react-native';
 import {dateIn} from '../../../../domain/dates.js';
 import {isHighPain} from '../../../../domain/pain.js';
 import {painfulLog} from '../../../../domain/today/plan.js';
-import {Button, Notice, Text} from '../../../components/index.js';
+import {Button, Column, Notice, Text} from '../../../components/index.js';
 import {useNow, useToast, useUser} from '../../../hooks/index.js';
 
 const TOLD = {synced: 'sent', pending: 'notYet', refused: 'refused'};
@@ -32,13 +32,18 @@ function UrgentHelp({careTeam}) {
   return (
     <>
       {clinics.map(({name, clinicName, clinicPhone: phone}) => (
-        <Button
-          key={phone}
-          variant="outline"
-          icon={mdiPhone}
-          title={t('today.told.call', {name: clinicName || name, phone})}
-          onPress={() => call(phone)}
-        />
+        <Column key={phone} gap="xs">
+          <Text variant="small">
+            {t('today.told.contact', {name: clinicName || name})}
+          </Text>
+          <Button
+            variant="outline"
+            icon={mdiPhone}
+            title={phone}
+            label={t('today.told.call', {phone})}
+            onPress={() => call(phone)}
+          />
+        </Column>
       ))}
       <Text variant="small">{t('today.told.emergency')}</Text>
     </>
