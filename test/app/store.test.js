@@ -70,7 +70,7 @@ test('after a restart with no connection, the user and their saved data are ther
   await restarted.until((state) => !selectLoadFailed(state));
 });
 
-test('with 3 MB fetched and a log pending, the app starts and the log uploads', async (t) => {
+test('Case: with 3 MB fetched and a log pending, the app starts and the log uploads', async (t) => {
   const {app, device, client, queueLog, logCount} = await clientApp(t);
   const reconnect = cutNetwork(t);
   await queueLog();
@@ -88,7 +88,7 @@ test('with 3 MB fetched and a log pending, the app starts and the log uploads', 
   assert.ok(kept.includes('filler(9)') && !kept.includes('filler(0)'));
 });
 
-test('when the connection returns with no event, a timed retry uploads the log', async (t) => {
+test('Case: when the connection returns with no event, a timed retry uploads the log', async (t) => {
   const {app, queueLog, logCount} = await clientApp(t);
   const reconnect = cutNetwork(t);
   await queueLog();
@@ -98,7 +98,7 @@ test('when the connection returns with no event, a timed retry uploads the log',
   assert.equal(await logCount(), 1);
 });
 
-test('the next user of a device sees and sends nothing of the first', async (t) => {
+test('Case: the next user of a device sees and sends nothing of the first', async (t) => {
   const {app, device, pro, client, queueLog, logCount} = await clientApp(t);
   const reconnect = cutNetwork(t);
   await queueLog();

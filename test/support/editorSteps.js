@@ -1,7 +1,7 @@
 // Fixtures, locators and steps shared by the programme browser tests.
 import {expect} from './browser.js';
 import {addExercise, addProgramme} from './records.js';
-import {button as getButton} from './workoutSteps.js';
+import {getButton} from './workoutSteps.js';
 
 export {getButton};
 

@@ -1,0 +1,72 @@
+import {expect, test} from '../support/browser.js';
+import {editOf} from '../support/records.js';
+import {
+  addClientWithProgramme,
+  createItems,
+  finishWorkout,
+  getButton,
+  getField,
+  getHeading,
+  getSetCheckbox,
+  startWorkout,
+  waitForLog,
+} from '../support/workoutSteps.js';
+
+test('Case: an app killed after set 7 of 12 reopens at set 8 with the first 7 kept', async ({
+  server,
+  open,
+}) => {
+  const {client} = await addClientWithProgramme(server, {
+    items: createItems(['Step-up', 'Lunge', 'Bridge', 'Squat']),
+  });
+  const page = await open(client, 'today');
+  await startWorkout(page);
+  await getButton(page, 'All sets done').click();
+  await getButton(page, 'All sets done').click();
+  await getSetCheckbox(page, 1).check();
+
+  const reopenedPage = await page.context().newPage();
+  await page.close();
+  await reopenedPage.goto('today');
+  await getButton(reopenedPage, /Continue workout/).click();
+
+  await expect(getHeading(reopenedPage, 'Bridge')).toBeVisible();
+  await expect(getSetCheckbox(reopenedPage, 1)).toBeChecked();
+  await expect(getSetCheckbox(reopenedPage, 2)).not.toBeChecked();
+  await getButton(reopenedPage, 'Stop early').click();
+  await expect(reopenedPage.getByText('7 of 12 sets')).toBeVisible();
+});
+
+test('Case: Back in the middle of a workout loses nothing', async ({
+  server,
+  open,
+}) => {
+  const {client} = await addClientWithProgramme(server);
+  const page = await open(client, 'today');
+  await startWorkout(page);
+  await getSetCheckbox(page, 1).click();
+  await getField(page, 'Reps').fill('7');
+
+  await page.goBack();
+  await getButton(page, /Continue workout/).click();
+  await expect(getSetCheckbox(page, 1)).toBeChecked();
+  await expect(getField(page, 'Reps')).toHaveValue('7');
+});
+
+test('a version published in mid-workout does not change the workout in progress', async ({
+  server,
+  open,
+}) => {
+  const {pro, client, programme} = await addClientWithProgramme(server);
+  const page = await open(client, 'today');
+  await startWorkout(page);
+  await getSetCheckbox(page, 1).click();
+
+  await pro.put(`/programmes/${programme.id}`, editOf(programme, {sets: 5}));
+  await page.reload();
+  await finishWorkout(page);
+
+  const log = await waitForLog(client);
+  expect(log).toMatchObject({programmeVersion: 1, partial: false});
+  expect(log.entries).toHaveLength(3);
+});
