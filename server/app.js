@@ -25,6 +25,8 @@ export async function buildApp(
     loggerInstance: services.log,
     logController: new LogController({disableRequestLogging: true}),
     bodyLimit: LIMITS.bodyBytes,
+    // Importing every route can exceed the default of 10 s on a busy machine.
+    pluginTimeout: 60_000,
     ...fastifyOptions,
   });
   app.decorate('services', services);
