@@ -11,10 +11,15 @@ const MESSAGE = `
       'dueDate', due_date, 'effort', effort, 'pain', pain)
     from logs where id = m.log_id) end as quote`;
 
+// The planner expects a short thread, so with LIMIT alone it can sort all of a long
+// one. seq has no gaps, so a range selects the page and one more row for the cursor.
+const PAGE_NEWEST_SEQ =
+  '(select least($2::integer - 1, last_seq) from threads where id = $1)';
 const findPage = prepared(`
   select ${MESSAGE} from messages m
-  where m.thread_id = $1 and m.seq < coalesce($2, 2147483647)
-  order by m.seq desc limit ${PAGE_SIZE + 1}`);
+  where m.thread_id = $1
+    and m.seq between ${PAGE_NEWEST_SEQ} - ${PAGE_SIZE} and ${PAGE_NEWEST_SEQ}
+  order by m.seq desc`);
 
 export const listMessages = async ({db}, threadId, before = null) =>
   pageOf(await findPage(db, threadId, before), PAGE_SIZE, ({seq}) => seq);

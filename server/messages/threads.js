@@ -20,7 +20,7 @@ const summaries = (role, condition) => `
   from clients c
   join threads t on t.client_id = c.id
   left join lateral (
-    select * from messages where thread_id = t.id order by seq desc limit 1) m on true
+    select * from messages where thread_id = t.id and seq = t.last_seq limit 1) m on true
   where ${condition}
   order by last_written_at desc nulls last, c.name`;
 

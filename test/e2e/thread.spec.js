@@ -58,6 +58,16 @@ test('a message that arrives while scrolled back stays unread until it is shown'
   await expect.poll(getUnreadCount).toBe(0);
 });
 
+test('Page Up scrolls towards older messages', async ({server, open}) => {
+  await postNumberedMessages(server, pro, client, 14);
+  const list = getMessageList(
+    await open(client, `messages/${client.threadId}`),
+  );
+  await expect(list.getByText('Note 14.')).toBeInViewport();
+  await list.press('PageUp');
+  await expect(list.getByText('Note 2.')).toBeInViewport();
+});
+
 test('messages sent since the thread was cached appear under “New messages”', async ({
   server,
   open,

@@ -36,9 +36,11 @@ const states = {
 
   messages: {path: 'messages'},
   'messages-empty': {user: 'longNameClient', path: 'messages'},
+  thread: {user: 'ben', path: 'messages', steps: [{button: /Your care team/}]},
 
   settings: {path: 'settings'},
   'care-team': {path: 'settings/care-team'},
+  notifications: {path: 'settings/notifications'},
   'time-zone': {path: 'settings/time-zone'},
   'change-email': {path: 'settings/email'},
   passkeys: {path: 'settings/passkeys'},

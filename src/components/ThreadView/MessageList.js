@@ -1,6 +1,5 @@
 import {mdiChevronDown} from '@mdi/js';
-import debounce from 'lodash/debounce.js';
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {makeStyles} from '../../assets/styles/index.js';
@@ -8,32 +7,11 @@ import {useLoadOlderMessagesMutation} from '../../store/messages/api.js';
 import {Badge, Button, IconButton} from '../index.js';
 import MessageRow from './MessageRow.js';
 import Typing from './Typing.js';
-
-// Up to this scroll offset, a new message scrolls into view and counts as read.
-const AUTOSCROLL_OFFSET = 80;
-const SCROLL_DEBOUNCE_MS = 100;
-const MAINTAIN_POSITION = {
-  minIndexForVisible: 0,
-  autoscrollToTopThreshold: AUTOSCROLL_OFFSET,
-};
+import {useInvertedScroll} from './useInvertedScroll.js';
 
 const renderRow = ({item}) => <MessageRow row={item} />;
 const scrollToNewest = (listRef) =>
   listRef.current.scrollToOffset({offset: 0, animated: false});
-
-/** Debounced, because a new row raises the offset until the autoscroll ends. */
-function useOffsetReporter(onScrolledBackChange) {
-  const reportOffset = useMemo(
-    () =>
-      debounce(
-        (offset) => onScrolledBackChange(offset > AUTOSCROLL_OFFSET),
-        SCROLL_DEBOUNCE_MS,
-      ),
-    [onScrolledBackChange],
-  );
-  useEffect(() => reportOffset.cancel, [reportOffset]);
-  return reportOffset;
-}
 
 /** An inverted list, so that offset 0 is the newest message in a thread of any length. */
 export default function MessageList({
@@ -46,7 +24,7 @@ export default function MessageList({
   const {t} = useTranslation();
   const styles = useStyles();
   const listRef = useRef(null);
-  const reportOffset = useOffsetReporter(onScrolledBackChange);
+  const scrollProps = useInvertedScroll(listRef, onScrolledBackChange);
   const [loadPage, {isLoading, isError}] = useLoadOlderMessagesMutation();
   const cursor = thread.messages.at(-1)?.seq;
   const hasOlder = cursor > 1;
@@ -60,6 +38,7 @@ export default function MessageList({
   return (
     <View style={styles.fill}>
       <FlatList
+        {...scrollProps}
         ref={listRef}
         inverted
         role="log"
@@ -69,16 +48,9 @@ export default function MessageList({
         renderItem={renderRow}
         initialNumToRender={14}
         windowSize={7}
-        maintainVisibleContentPosition={MAINTAIN_POSITION}
-        // Android's default detaches off-screen rows, which shifts the child
-        // indexes that maintainVisibleContentPosition relies on.
-        removeClippedSubviews={false}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        // Above 16 ms, phones can drop the last event and leave a stale offset.
-        scrollEventThrottle={16}
-        onScroll={({nativeEvent}) => reportOffset(nativeEvent.contentOffset.y)}
         onEndReached={() =>
           hasOlder && !isLoading && !isError && loadOlderPage()
         }

@@ -4,6 +4,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {dark} from '../../assets/styles/colors.js';
 import {makeStyles} from '../../assets/styles/index.js';
 import {useDevice} from '../../hooks/index.js';
 import {IconButton, Row, Text} from '../index.js';
@@ -82,8 +83,8 @@ export default function PhotoViewer(props) {
   );
 }
 
-const useStyles = makeStyles(({colors, space}) => ({
-  stage: {flex: 1, backgroundColor: colors.inverse},
+const useStyles = makeStyles(({space}) => ({
+  stage: {flex: 1, backgroundColor: dark.canvas},
   bar: {padding: space.sm},
   title: {flex: 1},
   whole: {width: '100%', height: '100%'},

@@ -6,20 +6,16 @@ import {space} from '../../assets/styles/index.js';
 import {useUser} from '../../hooks/index.js';
 import {EmptyState} from '../index.js';
 import Typing from './Typing.js';
-import {useMessageDraft} from './useMessageDraft.js';
+import {useGreeting} from './useGreeting.js';
 
 export default function SayHello({thread, onStarted}) {
   const {t} = useTranslation();
   const {role} = useUser();
-  const [draft, change] = useMessageDraft(thread.id);
+  const {hasDraftText, insertGreeting} = useGreeting(thread);
   const name = firstNameOf(thread.clientName);
 
-  function start() {
-    change({
-      text:
-        draft.text ||
-        t(role === 'pro' ? 'messages.hello' : 'messages.helloTeam', {name}),
-    });
+  function startGreeting() {
+    insertGreeting();
     onStarted();
   }
 
@@ -33,7 +29,9 @@ export default function SayHello({thread, onStarted}) {
         title={t('messages.noMessages')}
         {...(!thread.closed && {
           message: t(`messages.empty.${role}`, {name}),
-          action: {title: t('messages.sayHello'), onPress: start},
+          action: hasDraftText
+            ? undefined
+            : {title: t('messages.sayHello'), onPress: startGreeting},
         })}
       />
       <Typing threadId={thread.id} />

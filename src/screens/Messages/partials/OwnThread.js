@@ -9,6 +9,7 @@ import {
   QueryState,
   Screen,
 } from '../../../components/index.js';
+import {useGreeting} from '../../../components/ThreadView/useGreeting.js';
 import {useWide} from '../../../hooks/index.js';
 import {selectUnsent} from '../../../store/messages/unsent.js';
 import ThreadRow from './ThreadRow.js';
@@ -20,6 +21,12 @@ function Summary({thread}) {
   const hasUnsent = useSelector(
     (state) => selectUnsent(state, thread.id).length > 0,
   );
+  const {insertGreeting} = useGreeting(thread);
+
+  function openWithGreeting() {
+    insertGreeting();
+    navigation.navigate('Thread', {threadId: thread.id});
+  }
 
   if (!thread.lastMessage && !hasUnsent && !wide) {
     return (
@@ -29,7 +36,7 @@ function Summary({thread}) {
         message={t('messages.empty.client')}
         action={{
           title: t('messages.sayHello'),
-          onPress: () => navigation.navigate('Thread', {threadId: thread.id}),
+          onPress: openWithGreeting,
         }}
       />
     );
