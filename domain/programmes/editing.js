@@ -1,12 +1,14 @@
 // Edits to a plan, a group or a list. None changes what it is given, and each
 // hands back untouched parts as they were, so that screens redraw only what changed.
 import xor from 'lodash/xor.js';
+import {addDays, latestOf} from '../dates.js';
 import {TARGET_FIELDS} from '../doses.js';
 import {LIMITS} from '../limits.js';
+import {lastDayOf} from '../schedule.js';
 import {measureOf} from './content.js';
 import {withoutPersonal} from './personal.js';
-import {freeKey, isSameList, planOf, withKey} from './plan.js';
-import {holdFrom} from './weekly.js';
+import {freeKey, isInWeek, isSameList, planOf, withKey} from './plan.js';
+import {holdFrom, targetsIn} from './weekly.js';
 
 const USUAL_WEEKS = 4;
 const NO_TARGETS = Object.fromEntries(
@@ -46,6 +48,28 @@ export function copiedPlan(source, {startDate, keepPersonal, newId}) {
       ...identity(newId()),
     })),
   };
+}
+
+/**
+ * The next phase of `source`: its last week's workouts and doses in every week,
+ * starting the day after it ends, or `today` if that is later.
+ */
+export function createContinuationPlan(source, {today, newId}) {
+  const startDate = latestOf(addDays(lastDayOf(source), 1), today);
+  const plan = copiedPlan(source, {startDate, keepPersonal: true, newId});
+  const lastWeek = source.weeks;
+  const groups = plan.groups
+    .filter((group) => isInWeek(group, lastWeek))
+    .map((group) => ({
+      ...group,
+      weekNumbers: [],
+      items: group.items.map((item) => ({
+        ...item,
+        ...targetsIn(item, lastWeek),
+        steps: [],
+      })),
+    }));
+  return {...plan, groups};
 }
 
 /** Starts from this client's last dose of the exercise, or else with no load. */

@@ -12,6 +12,15 @@ const nameCopies = prepared(`
   select distinct client_id, md5($2 || client_id::text)::uuid as id
   from unnest($1::uuid[]) client_id order by client_id`);
 
+const findPublishedProgrammes = prepared(`
+  select id from programmes where client_id = $1 and status = 'published'`);
+
+/** With a published programme, returns 'onStart' so that it runs until the copy's start date. */
+async function getPublishMode(db, clientId) {
+  const published = await findPublishedProgrammes(db, clientId);
+  return published.length > 0 ? 'onStart' : true;
+}
+
 /** Gives each client a programme of their own, or none of them one. */
 export const applyTemplate = (
   outer,
@@ -39,8 +48,14 @@ export const applyTemplate = (
     )) {
       const client = await requireClient(services, pro, clientId);
       requireWritable(client);
+      const publishMode =
+        publish && (await getPublishMode(services.db, clientId));
       programmes.push(
-        await saveProgramme(services, pro, client, {...content, id, publish}),
+        await saveProgramme(services, pro, client, {
+          ...content,
+          id,
+          publish: publishMode,
+        }),
       );
     }
     await recordAccess(services, {

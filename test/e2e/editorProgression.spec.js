@@ -88,4 +88,7 @@ test('three easy logs show “Ready to progress”', async ({server, open}) => {
   }
   const page = await open(pro, getEditorPath(programme));
   await expect(page.getByText('Ready to progress')).toBeVisible();
+  await expect(getItemRow(page, 'Glute bridge')).toContainText(
+    'Last: 12, 12, 12 · pain 2',
+  );
 });

@@ -41,6 +41,23 @@ test('unsaved work survives a reload', async ({server, open}) => {
   await expect(getItemRow(page, 'Glute bridge')).toContainText('4 × 12');
 });
 
+test('a copy kept for later is listed in the record and reopens', async ({
+  server,
+  open,
+}) => {
+  const {pro, programme} = await seedKneeRehab(server);
+  const {clientId} = await server.addClient(pro);
+  const page = await open(
+    pro,
+    `${getEditorPath({clientId})}?copyOf=${programme.id}`,
+  );
+  await getField(page, 'Title').fill('Hip rehab');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep for later').click();
+  await getButton(page, /^Hip rehab Unsaved/).click();
+  await expect(getField(page, 'Title')).toHaveValue('Hip rehab');
+});
+
 test('work done without a connection is saved once it returns', async ({
   server,
   open,

@@ -46,6 +46,23 @@ const states = {
   editor: {path: EDITOR_PATH},
   'editor-new': {path: 'clients/:priya/programmes/new'},
   'editor-exercises': {path: EDITOR_PATH, steps: [{button: /^Add exercises/}]},
+  'editor-dose': {path: EDITOR_PATH, steps: [{button: /^Step-up/}]},
+  'editor-progression': {
+    path: EDITOR_PATH,
+    steps: [{button: /^Step-up/}, {button: /kg each week/}],
+  },
+  review: {
+    path: EDITOR_PATH,
+    steps: [
+      {button: /^Step-up/},
+      {button: 'Decrease Sets'},
+      {button: 'Publish'},
+    ],
+  },
+  'copy-from-client': {
+    path: 'clients/:priya',
+    steps: [{button: 'Copy from a client'}],
+  },
   'review-unchanged': {path: `${EDITOR_PATH}/publish`},
   history: {path: 'clients/:sam/history'},
   version: {path: 'clients/:sam/history/:programmeId/2'},
@@ -56,6 +73,10 @@ const states = {
   exercise: {path: 'exercises/:exerciseId'},
   'exercise-new': {path: 'exercises/new'},
   template: {path: 'templates/:templateId'},
+  'template-apply': {
+    path: 'templates/:templateId',
+    steps: [{button: 'Use for clients'}],
+  },
 
   rules: {path: 'rules'},
   'rules-empty': {user: 'newPro', path: 'rules'},

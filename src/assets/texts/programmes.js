@@ -164,6 +164,7 @@ export default {
     schedule: 'Publish on {{date}}',
     wait: 'Publish on its start date',
     tell: 'Tell {{name}} what changed',
+    tellHint: 'Either way, {{name}} sees this list on Today.',
     tellFirst: 'Send {{name}} a message',
     message: 'Message',
     messageHint: 'A few words of your own, if you like',

@@ -3,8 +3,8 @@ export default {
   name: 'Template name',
   daysAWeek_one: '1 day a week',
   daysAWeek_other: '{{count}} days a week',
-  exercises_one: '1 exercise',
-  exercises_other: '{{count}} exercises',
+  exercises_one: '1\u00a0exercise',
+  exercises_other: '{{count}}\u00a0exercises',
   starter: 'Starting point',
   starterNote:
     'This is a general starting point, not a prescription. Review every exercise and dose for each client.',
@@ -13,7 +13,7 @@ export default {
   share: 'Share with my team',
   shareHint: 'Colleagues can use it, but not change it.',
   keepPersonal: 'Keep loads, sides and notes',
-  keepPersonalHint: 'These usually suit one client only, so they are left out.',
+  keepPersonalHint: 'These usually suit one client only.',
   noMatch: 'No templates match',
   empty: {
     title: 'No templates yet',
@@ -42,9 +42,11 @@ export default {
     confirm_one: 'Publish to 1 client?',
     confirm_other: 'Publish to {{count}} clients?',
     confirmMessage:
-      'It replaces any programme that they have now. What they have logged is kept.',
+      'From {{date}} it replaces any programme that they have. What they have logged is kept.',
     drafted_one: 'A draft is waiting in 1 client’s record',
     drafted_other: 'A draft is waiting in {{count}} clients’ records',
+    scheduled_one: '1 client starts on {{date}}',
+    scheduled_other: '{{count}} clients start on {{date}}',
     published_one: 'Published to 1 client',
     published_other: 'Published to {{count}} clients',
   },

@@ -1,7 +1,12 @@
-import {mdiCalendarRemoveOutline, mdiTrashCanOutline} from '@mdi/js';
+import {
+  mdiCalendarRemoveOutline,
+  mdiHistory,
+  mdiTrashCanOutline,
+} from '@mdi/js';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useConfirm, useDraft, useFormat} from '../../hooks/index.js';
-import {workKeyOf} from '../../hooks/programmeWork/unsavedWork.js';
+import {useUnsavedProgrammes} from '../../hooks/programmeWork/useUnsavedProgrammes.js';
 import {
   useCancelScheduleMutation,
   useDeleteDraftMutation,
@@ -13,6 +18,7 @@ function DraftRow({
   onPress,
 }) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const confirm = useConfirm();
   const [cancelSchedule] = useCancelScheduleMutation();
@@ -28,7 +34,12 @@ function DraftRow({
     if (agreed) await deleteDraft({id, clientId}).unwrap();
   }
 
-  const option = scheduled
+  const historyItem = {
+    title: t('history.title'),
+    icon: mdiHistory,
+    onPress: () => navigation.navigate('ProgrammeHistory', {clientId}),
+  };
+  const removeItem = scheduled
     ? {
         title: t('history.card.cancelSchedule'),
         icon: mdiCalendarRemoveOutline,
@@ -55,36 +66,50 @@ function DraftRow({
               version,
             })
       }
-      right={
+      chevron={false}
+      badge={
         <Tag
           tone={scheduled ? 'info' : 'warning'}
           title={t(`history.states.${scheduled ? 'scheduled' : 'draft'}`)}
         />
       }
       control={
-        <Menu label={t('history.card.optionsFor', {title})} items={[option]} />
+        <Menu
+          label={t('history.card.optionsFor', {title})}
+          items={[historyItem, removeItem]}
+        />
       }
       onPress={onPress}
     />
   );
 }
 
-export default function Drafts({client, drafts, onEdit}) {
+function UnsavedRow({workKey, onPress}) {
   const {t} = useTranslation();
-  const [unsaved] = useDraft(
-    workKeyOf({clientId: client.id, programmeId: 'new'}),
+  const [work] = useDraft(workKey);
+  return (
+    <ListRow
+      title={work?.details.title.trim() || t('programmes.editor.title')}
+      subtitle={t('history.card.unsavedHint')}
+      badge={<Tag tone="warning" title={t('history.states.unsaved')} />}
+      onPress={onPress}
+    />
   );
-  if (!unsaved && drafts.length === 0) return null;
+}
+
+export default function Drafts({client, drafts, onEdit}) {
+  const unsavedProgrammes = useUnsavedProgrammes(client.id);
+  if (unsavedProgrammes.length === 0 && drafts.length === 0) return null;
 
   return (
     <Card list>
-      {unsaved && (
-        <ListRow
-          title={t('history.card.unsavedProgramme')}
-          subtitle={t('history.card.unsavedHint')}
-          onPress={() => onEdit('new')}
+      {unsavedProgrammes.map(({key, source}) => (
+        <UnsavedRow
+          key={key}
+          workKey={key}
+          onPress={() => onEdit('new', source)}
         />
-      )}
+      ))}
       {drafts.map((draft) => (
         <DraftRow
           key={draft.id}

@@ -1,21 +1,15 @@
-import {
-  mdiClipboardPlusOutline,
-  mdiDownload,
-  mdiHistory,
-  mdiPencilOutline,
-} from '@mdi/js';
+import {mdiHistory, mdiPencilOutline} from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {firstNameOf} from '../../../domain/names.js';
 import {lastDayOf, weekOn} from '../../../domain/schedule.js';
 import {space} from '../../assets/styles/index.js';
-import {useDevice, useDraft, useFormat, useToday} from '../../hooks/index.js';
+import {useDraft, useFormat, useToday} from '../../hooks/index.js';
 import {workKeyOf} from '../../hooks/programmeWork/unsavedWork.js';
 import {useGetProgrammeQuery} from '../../store/programmes/api.js';
-import {Button, ButtonRow, Card, Menu, Notice, Row, Tag} from '../index.js';
-import SaveTemplateSheet from '../SaveTemplateSheet/index.js';
+import {Button, ButtonRow, Card, Notice, Row, Tag} from '../index.js';
+import VersionMenu from '../VersionMenu/index.js';
 import WeekStrip from '../WeekStrip/index.js';
 
 function phaseOf(programme, today) {
@@ -66,10 +60,8 @@ function NewerWork({
 export default function Published({client, latest, onEdit}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {files} = useDevice();
   const format = useFormat();
   const today = useToday(client.tz);
-  const [isSavingTemplate, setSavingTemplate] = useState(false);
   const {id, publishedVersion: version} = latest;
   // Without a newer draft this is the editor's own query, so Adjust opens at once.
   const {currentData: whole} = useGetProgrammeQuery(
@@ -77,21 +69,6 @@ export default function Published({client, latest, onEdit}) {
   );
   const programme = whole ?? latest;
   const {phase, date} = phaseOf(programme, today);
-
-  const menu = [
-    {
-      title: t('history.card.handout'),
-      icon: mdiDownload,
-      onPress: () =>
-        files.download(`/programmes/${id}/handout`, 'programme.pdf'),
-    },
-    {
-      title: t('templates.save.title'),
-      icon: mdiClipboardPlusOutline,
-      disabled: !whole,
-      onPress: () => setSavingTemplate(true),
-    },
-  ];
 
   return (
     <Card
@@ -105,11 +82,12 @@ export default function Published({client, latest, onEdit}) {
       right={
         <Row style={styles.corner}>
           <Tag
+            style={styles.statusTag}
             {...(phase === 'finished'
               ? {title: t('history.states.finished')}
               : {title: t('history.states.published'), tone: 'good'})}
           />
-          <Menu label={t('history.card.options')} items={menu} />
+          <VersionMenu programme={whole} />
         </Row>
       }
     >
@@ -132,14 +110,11 @@ export default function Published({client, latest, onEdit}) {
           }
         />
       </ButtonRow>
-      {isSavingTemplate && (
-        <SaveTemplateSheet
-          programme={whole}
-          onClose={() => setSavingTemplate(false)}
-        />
-      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({corner: {gap: 0, marginRight: -space.md}});
+const styles = StyleSheet.create({
+  corner: {gap: 0, marginRight: -space.md},
+  statusTag: {alignSelf: 'center'},
+});

@@ -1,9 +1,10 @@
 import {
   mdiAccountArrowLeftOutline,
+  mdiCalendarArrowRight,
   mdiCalendarPlusOutline,
   mdiClipboardTextOutline,
-  mdiContentCopy,
   mdiPlus,
+  mdiRepeat,
 } from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -37,9 +38,14 @@ export default function WaysToStart({client, published, isFirst, onStart}) {
     icon: mdiPlus,
     onPress: () => start(),
   };
+  const fromLastWeek = published && {
+    title: t('history.card.fromLastWeek'),
+    icon: mdiCalendarArrowRight,
+    onPress: () => start({continuationOf: published.id}),
+  };
   const fromThis = published && {
     title: t('history.card.fromThis'),
-    icon: mdiContentCopy,
+    icon: mdiRepeat,
     onPress: () => start({copyOf: published.id, keepPersonal: true}),
   };
 
@@ -62,9 +68,13 @@ export default function WaysToStart({client, published, isFirst, onStart}) {
       ) : (
         <Menu
           label={t('history.card.another')}
-          items={[fromThis, fromTemplate, fromClient, fromScratch].filter(
-            Boolean,
-          )}
+          items={[
+            fromLastWeek,
+            fromThis,
+            fromTemplate,
+            fromClient,
+            fromScratch,
+          ].filter(Boolean)}
           trigger={(open) => (
             <Button
               small

@@ -24,6 +24,7 @@ export default function SaveTemplateSheet({
   return (
     <Sheet
       title={t('templates.save.title')}
+      unsaved={form.isDirty}
       onClose={onClose}
       footer={
         <Button title={t('templates.save.action')} onPress={form.submit} />

@@ -2,10 +2,23 @@
 // Each group is stored apart, so that an edit writes only the one it changed.
 import {withKey} from '../../../domain/programmes/plan.js';
 
-/** Each way of starting a programme has work of its own. */
-export function workKeyOf({clientId, programmeId, templateId, copyOf}) {
-  const source = programmeId === 'new' ? (templateId ?? copyOf) : null;
-  return `programme/${clientId}/${programmeId}${source ? `-from-${source}` : ''}`;
+const SOURCE_PARAMS = ['templateId', 'copyOf', 'continuationOf'];
+const NEW_WORK_KEY = /^programme\/([^/]+)\/new(?:-(\w+)=([^/]+))?$/;
+
+/** The draft key for route `params`. A new programme has one key per source. */
+export function workKeyOf(params) {
+  const key = `programme/${params.clientId}/${params.programmeId}`;
+  const sourceParam = SOURCE_PARAMS.find((name) => params[name]);
+  if (params.programmeId !== 'new' || !sourceParam) return key;
+  return `${key}-${sourceParam}=${params[sourceParam]}`;
+}
+
+/** `{clientId, source}` if `key` is a new programme's draft key, otherwise null. */
+export function parseNewWorkKey(key) {
+  const match = NEW_WORK_KEY.exec(key);
+  if (!match) return null;
+  const [, clientId, sourceParam, sourceId] = match;
+  return {clientId, source: sourceParam ? {[sourceParam]: sourceId} : {}};
 }
 
 /** Where the message that goes with publishing is kept. */

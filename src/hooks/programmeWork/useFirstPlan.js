@@ -4,32 +4,47 @@ import {useTranslation} from 'react-i18next';
 import uuid from 'react-native-uuid';
 import {
   copiedPlan,
+  createContinuationPlan,
   newGroup,
   newPlan,
 } from '../../../domain/programmes/editing.js';
 import {useGetProgrammeQuery} from '../../store/programmes/api.js';
 import {useGetTemplateQuery} from '../../store/templates/api.js';
 
-/** What a new programme starts as, and the query for its template or original, if any. */
-export function useFirstPlan({templateId, copyOf, keepPersonal}, startDate) {
+/** The initial plan of a new programme, and the query for its source, if it has one. */
+export function useFirstPlan(
+  {templateId, copyOf, continuationOf, keepPersonal},
+  today,
+) {
   const {t} = useTranslation();
+  const originalId = copyOf ?? continuationOf;
   const template = useGetTemplateQuery(templateId ?? skipToken);
-  const original = useGetProgrammeQuery(copyOf ? {id: copyOf} : skipToken);
-  const query = (templateId && template) || (copyOf && original);
+  const original = useGetProgrammeQuery(
+    originalId ? {id: originalId} : skipToken,
+  );
+  const query = (templateId && template) || (originalId && original);
   const source = query?.currentData;
 
   const plan = useMemo(() => {
     const newId = () => uuid.v4();
-    // After a reload it comes from the address, as text.
-    const keeps = String(keepPersonal) === 'true';
-    if (source)
-      return copiedPlan(source, {startDate, keepPersonal: keeps, newId});
-    return newPlan({
-      title: t('programmes.details.usualTitle'),
-      startDate,
-      group: newGroup(newId(), t('programmes.workout.usualName', {number: 1})),
+    if (!source) {
+      return newPlan({
+        title: t('programmes.details.usualTitle'),
+        startDate: today,
+        group: newGroup(
+          newId(),
+          t('programmes.workout.usualName', {number: 1}),
+        ),
+      });
+    }
+    if (continuationOf) return createContinuationPlan(source, {today, newId});
+    // `keepPersonal` is a string when it is parsed from a deep link.
+    return copiedPlan(source, {
+      startDate: today,
+      keepPersonal: String(keepPersonal) === 'true',
+      newId,
     });
-  }, [source, startDate, keepPersonal, t]);
+  }, [source, today, continuationOf, keepPersonal, t]);
 
   return {plan, query};
 }

@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup, QueryState, Screen} from '../../components/index.js';
 import PlanView from '../../components/PlanView/index.js';
+import ProgrammeSummary from '../../components/ProgrammeSummary/index.js';
+import VersionMenu from '../../components/VersionMenu/index.js';
 import {useFormat} from '../../hooks/index.js';
 import {useGetClientQuery} from '../../store/clients/api.js';
 import {useListExercisesQuery} from '../../store/exercises/api.js';
@@ -30,6 +32,7 @@ export default function ProgrammeVersion({route}) {
         programme &&
         `${programme.updatedByName} · ${format.dayTime(programme.updatedAt)}`
       }
+      actions={<VersionMenu programme={programme} />}
       footer={
         programme &&
         !isArchived &&
@@ -38,6 +41,7 @@ export default function ProgrammeVersion({route}) {
         )
       }
     >
+      {programme && <ProgrammeSummary programme={programme} />}
       {latestVersion > 1 && (
         <ChipGroup
           hideLabel

@@ -2,12 +2,22 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {copiedPlan, newItem} from '../../../domain/programmes/editing.js';
+import {
+  copiedPlan,
+  createContinuationPlan,
+  newItem,
+} from '../../../domain/programmes/editing.js';
 import {planOf} from '../../../domain/programmes/plan.js';
 import {targetsIn} from '../../../domain/programmes/weekly.js';
 import {holds} from '../../support/property.js';
 import {planArbitrary, weekArbitrary} from './arbitraries.js';
-import {toVersion, WALL_SQUAT} from './fixtures.js';
+import {
+  editStrengthGroup,
+  KNEE_PLAN,
+  setStepUpTargets,
+  toVersion,
+  WALL_SQUAT,
+} from './fixtures.js';
 
 const WALL_SQUAT_WITH_DEFAULT = {
   ...WALL_SQUAT,
@@ -22,6 +32,9 @@ const copyPlan = (plan, keepPersonal) =>
     keepPersonal,
     newId: randomUUID,
   });
+
+const continuePlan = (plan, today = KNEE_PLAN.startDate) =>
+  createContinuationPlan(toVersion(plan), {today, newId: randomUUID});
 
 const pickDose = ({sets, targetSeconds, targetLoadKg}) => ({
   sets,
@@ -55,6 +68,30 @@ test('a copy with `keepPersonal` keeps every item whole', () => {
     }),
     60,
   );
+});
+
+test('a continuation keeps the final week’s dose in every week', () => {
+  const [, stepUp] = listItems(
+    continuePlan(setStepUpTargets(KNEE_PLAN, {targetLoadKg: 12}, 6)),
+  );
+  assert.equal(stepUp.targetLoadKg, 12);
+  assert.deepEqual(stepUp.steps, []);
+});
+
+test('a continuation omits workouts that ended before the final week', () => {
+  const plan = editStrengthGroup(KNEE_PLAN, (group) => ({
+    ...group,
+    weekNumbers: [1, 2],
+  }));
+  assert.deepEqual(
+    continuePlan(plan).groups.map(({name}) => name),
+    ['Mobility'],
+  );
+});
+
+test('a continuation starts the day after its source ends, but not in the past', () => {
+  assert.equal(continuePlan(KNEE_PLAN).startDate, '2027-04-26');
+  assert.equal(continuePlan(KNEE_PLAN, '2027-05-05').startDate, '2027-05-05');
 });
 
 test('a new item starts from the client’s last dose', () => {

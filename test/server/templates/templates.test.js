@@ -126,3 +126,22 @@ test('a teammate can use a shared template and its exercises, but not change it'
     403,
   );
 });
+
+test('with a later start date, only a client who has a programme waits for the copy', async () => {
+  const template = await pro.post('/templates', programme);
+  const newClient = await server.addClient(pro);
+  await pro.post(
+    `/templates/${template.id}/apply`,
+    applying([programme, newClient], {publish: true, startDate: '2027-03-15'}),
+  );
+
+  assert.equal(
+    (await pro.get(`/programmes/${programme.id}`)).status,
+    'published',
+  );
+  const scheduledCopy = (await programmesOf(programme)).find(
+    ({id}) => id !== programme.id,
+  );
+  assert.equal(scheduledCopy.scheduled.startDate, '2027-03-15');
+  assert.equal((await programmesOf(newClient))[0].status, 'published');
+});

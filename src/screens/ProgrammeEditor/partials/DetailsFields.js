@@ -64,6 +64,6 @@ export default function DetailsFields({
 const styles = StyleSheet.create({
   title: {flexGrow: 6, flexBasis: 240},
   startDate: {flexGrow: 1, flexBasis: 160},
-  weeksField: {flexGrow: 1, flexBasis: 112},
+  weeksField: {flexGrow: 1},
   shortcut: {marginVertical: -10},
 });

@@ -1,54 +1,75 @@
-import {createContext, useCallback, useContext, useEffect, useRef} from 'react';
+import {createContext, useContext, useEffect, useMemo, useRef} from 'react';
 import {Keyboard, StyleSheet, TextInput, View} from 'react-native';
 import {ScrollViewContainer} from 'react-native-reorderable-list';
 import {space} from '../../../assets/styles/index.js';
 import {usePageScroll} from '../../../components/layout/page.js';
+import {useReducedMotion} from '../../../hooks/index.js';
 
-const ROOM_ABOVE = 120;
+// Keeps an item's summary row visible above its fields.
+const TOP_MARGIN = 120;
 
-const RevealContext = createContext(null);
+const ScrollContext = createContext(null);
 
-/** A ref for the view to scroll to when a place asks to be revealed. */
+/**
+ * A ref for a view that scrolls to the top when `place.reveal` is set, and
+ * only as far as needed to be fully visible when `place.scrollIntoView` is.
+ */
 export function useReveal(place) {
-  const reveal = useContext(RevealContext);
+  const {scrollToTopOf, scrollIntoView} = useContext(ScrollContext);
   const ref = useRef(null);
   useEffect(() => {
-    if (place?.reveal) reveal(ref.current);
-  }, [place, reveal]);
+    if (place?.reveal) scrollToTopOf(ref.current);
+    else if (place?.scrollIntoView) scrollIntoView(ref.current);
+  }, [place, scrollIntoView, scrollToTopOf]);
   return ref;
 }
 
-/** The page that reorderable lists scroll in. It keeps the focused field in sight. */
+/** The scroll container of the reorderable lists. It keeps the focused input visible. */
 export default function Scroller({children}) {
-  const scrolling = usePageScroll({});
-  const scroll = useRef(null);
-  const content = useRef(null);
+  const scrollProps = usePageScroll({});
+  const isReducedMotion = useReducedMotion();
+  const viewportRef = useRef(null);
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
 
-  const reveal = useCallback(
-    (view) =>
-      view?.measureLayout(content.current, (_x, y) =>
-        scroll.current?.scrollTo({
-          y: Math.max(0, y - ROOM_ABOVE),
-          animated: false,
-        }),
-      ),
-    [],
-  );
+  const actions = useMemo(() => {
+    /** Positions `view` at `viewportY` points below the top of the viewport. */
+    const scrollViewTo = (view, viewportY, animated) =>
+      view.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({y: Math.max(0, y - viewportY), animated}),
+      );
+    return {
+      scrollToTopOf: (view) => scrollViewTo(view, TOP_MARGIN, false),
+      scrollIntoView(view) {
+        const viewport = viewportRef.current.getBoundingClientRect();
+        const {bottom, height} = view.getBoundingClientRect();
+        if (bottom <= viewport.bottom) return;
+        scrollViewTo(
+          view,
+          Math.max(TOP_MARGIN, viewport.height - height - space.xl),
+          !isReducedMotion,
+        );
+      },
+    };
+  }, [isReducedMotion]);
 
   useEffect(() => {
     const listener = Keyboard.addListener('keyboardDidShow', () => {
       const input = TextInput.State.currentlyFocusedInput();
-      if (input && content.current.contains(input)) reveal(input);
+      if (input && contentRef.current.contains(input))
+        actions.scrollToTopOf(input);
     });
     return () => listener.remove();
-  }, [reveal]);
+  }, [actions]);
 
   return (
-    <ScrollViewContainer ref={scroll} {...scrolling} style={styles.fill}>
-      <View ref={content} collapsable={false} style={styles.content}>
-        <RevealContext value={reveal}>{children}</RevealContext>
-      </View>
-    </ScrollViewContainer>
+    <View ref={viewportRef} collapsable={false} style={styles.fill}>
+      <ScrollViewContainer ref={scrollRef} {...scrollProps} style={styles.fill}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ScrollContext value={actions}>{children}</ScrollContext>
+        </View>
+      </ScrollViewContainer>
+    </View>
   );
 }
 

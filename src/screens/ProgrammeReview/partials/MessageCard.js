@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Card, SwitchRow, TextField} from '../../../components/index.js';
 
-export default function MessageCard({label, on, onSwitch, ...field}) {
+export default function MessageCard({label, hint, on, onSwitch, ...field}) {
   const {t} = useTranslation();
   return (
     <Card>
-      <SwitchRow label={label} value={on} onChange={onSwitch} />
+      <SwitchRow label={label} hint={hint} value={on} onChange={onSwitch} />
       {on && (
         <TextField
           hideLabel

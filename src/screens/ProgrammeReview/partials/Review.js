@@ -114,6 +114,7 @@ export default function Review({work, onClose}) {
               `programmes.review.${work.published ? 'tell' : 'tellFirst'}`,
               values,
             )}
+            hint={isLive ? t('programmes.review.tellHint', values) : undefined}
             on={tells}
             onSwitch={setTells}
             value={message}

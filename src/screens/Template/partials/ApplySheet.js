@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import uuid from 'react-native-uuid';
+import {latestOf} from '../../../../domain/dates.js';
 import {applySchema} from '../../../../domain/templates/schema.js';
 import {space} from '../../../assets/styles/index.js';
 import ClientChecklist from '../../../components/ClientChecklist/index.js';
@@ -12,36 +13,43 @@ import {
   FormError,
   Sheet,
 } from '../../../components/index.js';
-import {useConfirm, useForm, useToast, useToday} from '../../../hooks/index.js';
+import {
+  useConfirm,
+  useForm,
+  useFormat,
+  useToast,
+  useToday,
+} from '../../../hooks/index.js';
 import {useApplyTemplateMutation} from '../../../store/templates/api.js';
+
+function getOutcome({publish, startDate}, today) {
+  if (!publish) return 'drafted';
+  return startDate > today ? 'scheduled' : 'published';
+}
 
 export default function ApplySheet({templateId, onClose}) {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();
+  const format = useFormat();
+  const today = useToday();
   const [apply] = useApplyTemplateMutation();
   const [requestId] = useState(() => uuid.v4());
   const form = useForm({
     schema: applySchema,
-    defaultValues: {clientIds: [], startDate: useToday(), requestId},
+    defaultValues: {clientIds: [], startDate: today, requestId},
     async onSubmit(values) {
       const count = values.clientIds.length;
+      const date = format.date(latestOf(values.startDate, today));
       const question = {
         title: t('templates.apply.confirm', {count}),
-        message: t('templates.apply.confirmMessage'),
+        message: t('templates.apply.confirmMessage', {date}),
         confirmTitle: t('templates.apply.publish'),
       };
       if (values.publish && !(await confirm(question))) return;
       await apply({id: templateId, ...values}).unwrap();
       onClose();
-      toast(
-        t(
-          values.publish
-            ? 'templates.apply.published'
-            : 'templates.apply.drafted',
-          {count},
-        ),
-      );
+      toast(t(`templates.apply.${getOutcome(values, today)}`, {count, date}));
     },
   });
 
@@ -80,7 +88,11 @@ export default function ApplySheet({templateId, onClose}) {
       </Column>
       <ClientChecklist
         value={form.watch('clientIds')}
-        onChange={(ids) => form.setValue('clientIds', ids)}
+        onChange={(ids) =>
+          form.setValue('clientIds', ids, {
+            shouldValidate: form.formState.isSubmitted,
+          })
+        }
       />
     </Sheet>
   );

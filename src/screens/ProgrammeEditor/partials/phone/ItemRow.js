@@ -2,7 +2,6 @@ import {mdiChevronDown, mdiChevronUp} from '@mdi/js';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {itemInWeek} from '../../../../../domain/doses.js';
-import {lastLoggedOf} from '../../../../../domain/programmes/readiness.js';
 import {makeStyles} from '../../../../assets/styles/index.js';
 import ExerciseThumb from '../../../../components/ExerciseThumb/index.js';
 import {Icon, Row, Text, Touchable} from '../../../../components/index.js';
@@ -13,10 +12,10 @@ import LastLogged from '../item/LastLogged.js';
 import {useDoseText} from '../item/useDoseText.js';
 
 /** `open` is {group, place} for the row that shows its fields, and false for the others. */
-export default memo(function ItemRow({groupKey, item, index, open}) {
+export default memo(function ItemRow({groupKey, item, index, last, open}) {
   const styles = useStyles();
   const doseText = useDoseText();
-  const {client, exercises, goTo} = useEditor();
+  const {exercises, goTo} = useEditor();
   const week = useWeekAt(open.place);
 
   return (
@@ -25,7 +24,13 @@ export default memo(function ItemRow({groupKey, item, index, open}) {
         <DragHandle groupKey={groupKey} index={index} name={item.name} />
         <Touchable
           aria-expanded={Boolean(open)}
-          onPress={() => goTo({groupKey, itemKey: open ? null : item.key})}
+          onPress={() =>
+            goTo({
+              groupKey,
+              itemKey: open ? null : item.key,
+              scrollIntoView: true,
+            })
+          }
           style={styles.summary}
           shadeStyle={styles.pressOverlay}
         >
@@ -35,6 +40,7 @@ export default memo(function ItemRow({groupKey, item, index, open}) {
             <Text variant="small" tone="muted">
               {doseText(itemInWeek(item, week))}
             </Text>
+            {!open && <LastLogged last={last} brief />}
           </View>
           <Icon
             path={open ? mdiChevronUp : mdiChevronDown}
@@ -45,9 +51,7 @@ export default memo(function ItemRow({groupKey, item, index, open}) {
       </Row>
       {open && (
         <DoseEditor {...open} item={item} week={week}>
-          <LastLogged
-            last={lastLoggedOf(item, open.group, client.lastLogged)}
-          />
+          <LastLogged last={last} />
         </DoseEditor>
       )}
     </View>

@@ -1,10 +1,13 @@
 import {View} from 'react-native';
+import {lastLoggedOf} from '../../../../../domain/programmes/readiness.js';
 import {Card} from '../../../../components/index.js';
+import {useEditor} from '../context.js';
 import AddExercises from '../workout/AddExercises.js';
 import ItemList from '../workout/ItemList.js';
 import ItemRow from './ItemRow.js';
 
 export default function ItemsCard({group, place}) {
+  const {client} = useEditor();
   return (
     <Card list>
       <View>
@@ -15,6 +18,7 @@ export default function ItemsCard({group, place}) {
               groupKey={group.key}
               item={item}
               index={index}
+              last={lastLoggedOf(item, group, client.lastLogged)}
               open={place?.itemKey === item.key && {group, place}}
             />
           )}

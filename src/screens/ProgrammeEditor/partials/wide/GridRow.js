@@ -68,7 +68,11 @@ export default memo(function GridRow({
   const {goTo} = useEditor();
   const openWeek = useWeekAt(open.place);
   const toggle = (isOpen, week) =>
-    goTo(isOpen ? {groupKey} : {groupKey, itemKey: item.key, week});
+    goTo(
+      isOpen
+        ? {groupKey}
+        : {groupKey, itemKey: item.key, week, scrollIntoView: true},
+    );
 
   return (
     <View style={styles.item}>
@@ -123,6 +127,7 @@ const useStyles = makeStyles(({colors, sizes, space}) => ({
     width: NAME_WIDTH - sizes.target,
     justifyContent: 'center',
     paddingVertical: 6,
+    paddingRight: space.sm,
   },
   cell: {
     flex: 1,
