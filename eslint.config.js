@@ -108,7 +108,7 @@ export default [
   },
   {
     files: ['src/**', 'domain/**', 'server/**'],
-    ignores: ['server/index.js'],
+    ignores: ['server/systemClock.js'],
     rules: {
       'no-restricted-properties': [
         'error',

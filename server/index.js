@@ -7,15 +7,14 @@ import tlsOnly from './plugins/tlsOnly.js';
 import {checkMediaFolder, loadPushGateway, readTls} from './preflight.js';
 import {openServices} from './services.js';
 import {readSettings} from './settings.js';
-
-const clock = {now: () => new Date().toISOString()};
+import {systemClock} from './systemClock.js';
 
 await runServer(async () => {
   const settings = readSettings(process.env);
   const tls = await readTls(settings);
   await checkMediaFolder(settings);
   const push = await loadPushGateway(settings);
-  const services = await openServices({settings, clock, push});
+  const services = await openServices({settings, clock: systemClock, push});
 
   const app = await buildApp(services, {...tls, guards: [tlsOnly]});
   await app.register(browserApp);
