@@ -2,10 +2,17 @@ import {hash} from 'node:crypto';
 import {RateLimiterPostgres} from 'rate-limiter-flexible';
 import {Refusal} from './errors.js';
 
+function formatDelay(delayMs) {
+  const minutes = Math.ceil(delayMs / 60_000);
+  if (minutes <= 1) return 'a minute';
+  return minutes <= 90
+    ? `${minutes} minutes`
+    : `${Math.ceil(minutes / 60)} hours`;
+}
+
 export function tooMany(message, msBeforeNext) {
-  const minutes = Math.max(1, Math.ceil(msBeforeNext / 60_000));
-  const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
-  return new Refusal(429, 'too_many', `${message} Try again in ${wait}.`);
+  const delay = formatDelay(msBeforeNext);
+  return new Refusal(429, 'too_many', `${message} Try again in ${delay}.`);
 }
 
 /**

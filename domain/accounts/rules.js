@@ -1,6 +1,12 @@
 import {addTime, DAY, MINUTE} from '../dates.js';
 
-export const CODE = {digits: 6, minutes: 10, tries: 5, requestsAnHour: 10};
+export const CODE = {
+  digits: 6,
+  minutes: 10,
+  tries: 5,
+  requestsAnHour: 10,
+  failuresPerDay: 30,
+};
 
 /** How long a sign-in lasts without being used. */
 export const IDLE_LIMITS = {client: 90 * DAY, pro: 14 * DAY};

@@ -14,6 +14,14 @@ const requests = rateLimit({
   message: `One address can be sent ${CODE.requestsAnHour} codes an hour.`,
 });
 
+// The hourly limits alone allow 1,200 guesses a day, a 35% chance of success in a year.
+const failureLimit = rateLimit({
+  name: 'code-failures',
+  points: CODE.failuresPerDay,
+  seconds: 24 * 3600,
+  message: `The limit is ${CODE.failuresPerDay} wrong codes a day.`,
+});
+
 const PROBLEMS = {
   code_wrong: 'That code isn’t right. Check the newest email from Stepwell.',
   code_expired: 'That code has expired or has been used. Ask for a new one.',
@@ -53,9 +61,10 @@ export async function sendCode(services, {email, purpose, userId = null}) {
 
 /** Uses up a right code. Call it outside a transaction, so that a wrong try counts. */
 export async function spendCode(
-  {db, clock},
+  services,
   {email, purpose, code, userId = null},
 ) {
+  const {db, clock} = services;
   const isThisCode = (row) => row.and({email, purpose});
   const sent = await db
     .updateTable('emailCodes')
@@ -67,6 +76,8 @@ export async function spendCode(
     .executeTakeFirstOrThrow(() => refuse('code_expired'));
   if (sent.tries > CODE.tries) throw refuse('code_locked');
 
+  const limitKey = `${purpose} ${email}`;
+  await failureLimit.spend(services, limitKey);
   await db
     .deleteFrom('emailCodes')
     .where(isThisCode)
@@ -75,4 +86,5 @@ export async function spendCode(
     .executeTakeFirstOrThrow(() =>
       refuse(sent.tries === CODE.tries ? 'code_locked' : 'code_wrong'),
     );
+  await failureLimit.refund(services, limitKey);
 }

@@ -1,6 +1,7 @@
 import {IDLE_LIMITS} from '../../domain/accounts/rules.js';
 import {addTime} from '../../domain/dates.js';
 import {forbidden} from '../errors.js';
+import {requireProof} from './proof.js';
 import {endSessions} from './sessions.js';
 
 /** This device first, then the others by when they were last used. */
@@ -16,13 +17,15 @@ export const listDevices = ({db, clock}, user) =>
     .execute();
 
 export async function signOutDevice(services, user, id) {
-  const ended = await endSessions(services, (row) =>
-    row.and({id, userId: user.id}),
-  );
-  if (ended.length === 0) throw forbidden();
+  const devices = await listDevices(services, user);
+  if (!devices.some((device) => device.id === id)) throw forbidden();
+  await requireProof(services, user);
+  await endSessions(services, 'id', '=', id);
 }
 
-export const signOutOtherDevices = (services, user) =>
-  endSessions(services, (row) =>
+export async function signOutOtherDevices(services, user) {
+  await requireProof(services, user);
+  await endSessions(services, (row) =>
     row('userId', '=', user.id).and('id', '<>', user.sessionId),
   );
+}

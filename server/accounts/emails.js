@@ -9,7 +9,7 @@ const CODE_EMAILS = {
   confirm: {
     subject: 'Your Stepwell confirmation code',
     heading: 'Confirm that it’s you',
-    use: 'change how you sign in',
+    use: 'change your email, passkeys or signed-in devices',
   },
   newEmail: {
     subject: 'Confirm your new email for Stepwell',

@@ -141,9 +141,9 @@ export const listPasskeys = ({db}, user) =>
     .orderBy('createdAt')
     .execute();
 
-export const removePasskey = ({db}, user, id) =>
-  db
-    .deleteFrom('passkeys')
-    .where((row) => row.and({id, userId: user.id}))
-    .returning('id')
-    .executeTakeFirstOrThrow(forbidden);
+export async function removePasskey(services, user, id) {
+  const passkeys = await listPasskeys(services, user);
+  if (!passkeys.some((passkey) => passkey.id === id)) throw forbidden();
+  await requireProof(services, user);
+  await services.db.deleteFrom('passkeys').where('id', '=', id).execute();
+}

@@ -35,6 +35,7 @@ export default async function mediaRoutes(app) {
     // No browser keeps a copy that would outlast a sign-out or a place on the care team.
     return reply
       .header('cache-control', 'private, no-store')
+      .header('content-disposition', `inline; filename="${params.name}"`)
       .sendFile(path.basename(file), path.dirname(file));
   }
 

@@ -132,12 +132,12 @@ export default {
     intro:
       'You sign in with {{email}}. To change it, enter your new address and then the code that we send there.',
     label: 'New email',
-    changed: 'Your email has been changed',
+    changed: 'Email changed',
   },
   proof: {
     title: 'Confirm that it’s you',
     intro:
-      'This changes how you sign in, so first enter the code that we sent to {{email}}.',
+      'To keep your account safe, first enter the code that we sent to {{email}}.',
   },
   passkeys: {
     title: 'Passkeys',
@@ -145,6 +145,7 @@ export default {
     none: 'No passkeys yet',
     add: 'Add a passkey',
     added: 'Passkey added',
+    removed: 'Passkey removed',
     addedOn: 'Added {{date}}',
     usedOn: 'last used {{date}}',
     codesStillWork: 'You can always sign in with an emailed code too.',
@@ -160,6 +161,7 @@ export default {
   devices: {
     title: 'Signed-in devices',
     about: 'See them, or sign one out',
+    review: 'Review devices',
     lastUsed: 'Last used: {{day}}',
     idle: 'A device is signed out after {{days}} days without use.',
     signOut: 'Sign out {{name}}',

@@ -10,6 +10,7 @@ import {
   QueryState,
   Screen,
 } from '../../components/index.js';
+import {useProof} from '../../components/ProofSheet/index.js';
 import {useConfirm, useFormat, useSignOut, useUser} from '../../hooks/index.js';
 import {
   useListDevicesQuery,
@@ -19,30 +20,37 @@ import {
 
 const HANDHELD = /iPhone|iPad|Android/;
 
-/** Gives a function that asks, then signs out what `call` names. */
-function useAskFirst() {
+/** `confirmSignOut(title, mutate)` runs `mutate` after a confirmation dialog and any reauthentication. */
+function useConfirmSignOut() {
   const {t} = useTranslation();
   const confirm = useConfirm();
-  return async (title, call) => {
+  const [withProof, proofSheet] = useProof();
+
+  async function confirmSignOut(title, mutate) {
     const agreed = await confirm({
       title,
       message: t('accounts.devices.effect'),
       confirmTitle: t('accounts.signOut'),
       danger: true,
     });
-    if (agreed) await call().unwrap();
-  };
+    if (agreed) await withProof(() => mutate().unwrap());
+  }
+  return [confirmSignOut, proofSheet];
 }
 
-function DeviceRow({device: {id, deviceName, current, lastUsedAt}}) {
+function DeviceRow({
+  device: {id, deviceName, current, lastUsedAt},
+  confirmSignOut,
+}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const askFirst = useAskFirst();
   const signOutHere = useSignOut();
   const [signOutDevice] = useSignOutDeviceMutation();
   const name = deviceName || t('accounts.unnamedDevice');
   const signOutThere = () =>
-    askFirst(t('accounts.devices.question', {name}), () => signOutDevice(id));
+    confirmSignOut(t('accounts.devices.question', {name}), () =>
+      signOutDevice(id),
+    );
 
   return (
     <ListRow
@@ -75,7 +83,7 @@ function DeviceRow({device: {id, deviceName, current, lastUsedAt}}) {
 export default function Devices() {
   const {t} = useTranslation();
   const days = IDLE_LIMITS[useUser().role] / DAY;
-  const askFirst = useAskFirst();
+  const [confirmSignOut, proofSheet] = useConfirmSignOut();
   const devices = useListDevicesQuery();
   const [signOutOthers] = useSignOutOtherDevicesMutation();
 
@@ -90,7 +98,11 @@ export default function Devices() {
           <>
             <Card list footer={t('accounts.devices.idle', {days})}>
               {items.map((device) => (
-                <DeviceRow key={device.id} device={device} />
+                <DeviceRow
+                  key={device.id}
+                  device={device}
+                  confirmSignOut={confirmSignOut}
+                />
               ))}
             </Card>
             {items.length > 1 && (
@@ -98,13 +110,17 @@ export default function Devices() {
                 variant="outline"
                 title={t('accounts.devices.signOutOthers')}
                 onPress={() =>
-                  askFirst(t('accounts.devices.othersQuestion'), signOutOthers)
+                  confirmSignOut(
+                    t('accounts.devices.othersQuestion'),
+                    signOutOthers,
+                  )
                 }
               />
             )}
           </>
         )}
       </QueryState>
+      {proofSheet}
     </Screen>
   );
 }

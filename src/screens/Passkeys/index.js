@@ -19,17 +19,20 @@ import {
 } from '../../components/index.js';
 import {useProof} from '../../components/ProofSheet/index.js';
 import {useConfirm, useDevice, useFormat, useToast} from '../../hooks/index.js';
+import {useCredentialChangeToast} from '../../hooks/useCredentialChangeToast.js';
 import {
   addPasskey,
   useListPasskeysQuery,
   useRemovePasskeyMutation,
 } from '../../store/accounts/api.js';
 
-function PasskeyRow({passkey: {id, deviceName, createdAt, lastUsedAt}}) {
+function PasskeyRow({
+  passkey: {id, deviceName, createdAt, lastUsedAt},
+  onRemove,
+}) {
   const {t} = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
-  const [removePasskey] = useRemovePasskeyMutation();
   const name = deviceName || t('accounts.unnamedDevice');
   const history = [
     t('accounts.passkeys.addedOn', {date: format.date(createdAt, 'short')}),
@@ -37,14 +40,14 @@ function PasskeyRow({passkey: {id, deviceName, createdAt, lastUsedAt}}) {
       t('accounts.passkeys.usedOn', {date: format.date(lastUsedAt, 'short')}),
   ];
 
-  async function remove() {
+  async function confirmRemoval() {
     const agreed = await confirm({
       title: t('accounts.passkeys.removeQuestion'),
       message: t('accounts.passkeys.removeEffect', {name}),
       confirmTitle: t('common.remove'),
       danger: true,
     });
-    if (agreed) await removePasskey(id).unwrap();
+    if (agreed) await onRemove(id);
   }
 
   return (
@@ -57,7 +60,7 @@ function PasskeyRow({passkey: {id, deviceName, createdAt, lastUsedAt}}) {
           icon={mdiDeleteOutline}
           tone="muted"
           label={t('accounts.passkeys.remove', {name})}
-          onPress={remove}
+          onPress={confirmRemoval}
         />
       }
     />
@@ -70,7 +73,15 @@ export default function Passkeys() {
   const toast = useToast();
   const {supported} = useDevice().passkeys;
   const passkeys = useListPasskeysQuery();
+  const [removePasskey] = useRemovePasskeyMutation();
   const [withProof, proofSheet] = useProof();
+  const showChangeToast = useCredentialChangeToast();
+
+  const handleRemove = (id) =>
+    withProof(async () => {
+      await removePasskey(id).unwrap();
+      showChangeToast(t('accounts.passkeys.removed'));
+    });
 
   async function add() {
     if (await dispatch(addPasskey())) toast(t('accounts.passkeys.added'));
@@ -103,7 +114,11 @@ export default function Passkeys() {
           ) : (
             <Card list footer={t('accounts.passkeys.codesStillWork')}>
               {items.map((passkey) => (
-                <PasskeyRow key={passkey.id} passkey={passkey} />
+                <PasskeyRow
+                  key={passkey.id}
+                  passkey={passkey}
+                  onRemove={handleRemove}
+                />
               ))}
             </Card>
           )

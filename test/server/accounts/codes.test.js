@@ -102,6 +102,17 @@ test('an address gets 10 codes an hour of real time, and others aren’t held up
   assert.equal((await request(uniqueEmail())).status, 204);
 });
 
+test('an address allows 30 wrong codes a day', async () => {
+  const email = uniqueEmail();
+  for (let codeCount = 0; codeCount < 6; codeCount++) {
+    const code = await emailedCode(server, email);
+    await Promise.all(times(5, () => verify(email, otherThan(code))));
+  }
+  const {status, body} = await proveEmail(server, email);
+  assert.equal(status, 429);
+  assert.match(body.message, /30 wrong codes a day\. Try again in 24 hours/);
+});
+
 test('a proven address has an hour to sign up', async () => {
   const {body} = await proveEmail(server, uniqueEmail());
   wait(HOUR);

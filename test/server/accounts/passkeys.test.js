@@ -83,3 +83,13 @@ test('the association files name the apps in the settings', async () => {
     sha256_cert_fingerprints: [FINGERPRINT],
   });
 });
+
+test('removing a passkey requires recent authentication', async () => {
+  const pro = await server.addPro();
+  await addPasskey(pro, server.url);
+  const {items} = await pro.get('/me/passkeys');
+  clock.moveTo(addTime(clock.now(), 16 * MINUTE));
+  const {body} = await pro.call('DELETE', `/me/passkeys/${items[0].id}`);
+  assert.equal(body.code, 'proof_needed');
+  assert.deepEqual((await pro.get('/me/passkeys')).items, items);
+});

@@ -166,3 +166,12 @@ test('only the owner of an address learns that it is taken', async () => {
   assert.equal(body.code, 'email_taken');
   assert.equal((await pro.get('/me')).email, pro.email);
 });
+
+test('signing out other devices requires recent authentication', async () => {
+  const pro = await server.addPro();
+  const tablet = await actAs(server.app, pro.id);
+  wait(HOUR);
+  for (const url of ['/me/sessions', `/me/sessions/${tablet.sessionId}`])
+    assert.equal((await pro.call('DELETE', url)).body.code, 'proof_needed');
+  assert.equal(await statusOf(tablet), 200);
+});

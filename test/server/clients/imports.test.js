@@ -80,6 +80,15 @@ test('a file that can’t be read is refused with the cause', async () => {
   }
 });
 
+test('a workbook with over 1,000 zip entries is refused', async () => {
+  const sheets = times(1000, (index) => [
+    `Sheet ${index}`,
+    [['Name', 'Email']],
+  ]);
+  const workbook = workbookOf(Object.fromEntries(sheets));
+  assert.match((await preview(workbook, 'clients.xlsx')).message, /too large/);
+});
+
 test('the preview names each row’s result and saves nothing; importing twice adds nothing', async () => {
   const pro = await server.addPro();
   const known = await server.addClient(pro);

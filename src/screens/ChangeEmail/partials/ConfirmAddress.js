@@ -3,17 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {CODE} from '../../../../domain/accounts/rules.js';
 import EmailCode, {useCodeForm} from '../../../components/EmailCode/index.js';
 import {Button, Card, Text} from '../../../components/index.js';
-import {useToast} from '../../../hooks/index.js';
+import {useCredentialChangeToast} from '../../../hooks/useCredentialChangeToast.js';
 import {useVerifyEmailChangeMutation} from '../../../store/accounts/api.js';
 
 export default function ConfirmAddress({email, onResend, onCancel}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
+  const showChangeToast = useCredentialChangeToast();
   const [verify] = useVerifyEmailChangeMutation();
   const form = useCodeForm(async (code) => {
     await verify({email, code}).unwrap();
-    toast(t('accounts.newEmail.changed'));
+    showChangeToast(t('accounts.newEmail.changed'));
     navigation.goBack();
   });
 
