@@ -3,7 +3,8 @@ import {IDLE_LIMITS} from '../../domain/accounts/rules.js';
 import {DAY, HOUR, timeBetween} from '../../domain/dates.js';
 import {prepared} from '../database/prepared.js';
 import {Refusal} from '../errors.js';
-import {deletionNotice} from '../privacy/notices.js';
+import {isErasedSession} from '../privacy/erasedSessions.js';
+import {createErasureNotice, deletionNotice} from '../privacy/notices.js';
 
 export const SESSION_COOKIE = 'stepwell_session';
 
@@ -62,9 +63,18 @@ const findUserByToken = prepared(`
   left join threads t on t.client_id = c.id
   where s.token_hash = $1 and u.deletion_requested_at is null`);
 
-const findLeaverByToken = prepared(`
-  select tz, deletion_requested_at from users
+const findDeletedUserByToken = prepared(`
+  select id, tz, deletion_requested_at from users
   where deletion_requested_at is not null and $1 = any(ended_token_hashes)`);
+
+// On `account_deleted`, a device deletes the local data of `expectedUserId`.
+async function assertNotDeleted({db}, tokenHash, expectedUserId) {
+  const [deletedUser] = await findDeletedUserByToken(db, tokenHash);
+  if (deletedUser && (expectedUserId ?? deletedUser.id) === deletedUser.id)
+    throw deletionNotice(deletedUser);
+  if (expectedUserId && (await isErasedSession(db, tokenHash, expectedUserId)))
+    throw createErasureNotice();
+}
 
 /** The user whom a token signs in, or null. */
 export async function findSignedIn({db, clock}, token) {
@@ -90,12 +100,8 @@ export async function findSignedIn({db, clock}, token) {
 export async function authenticate(services, token, expectedUserId) {
   const user = await findSignedIn(services, token);
   if (user && (expectedUserId ?? user.id) === user.id) return user;
-  const [leaver] = token
-    ? await findLeaverByToken(services.db, hashOf(token))
-    : [];
-  throw leaver
-    ? deletionNotice(leaver)
-    : new Refusal(401, 'signed_out', 'Please sign in again.');
+  if (token) await assertNotDeleted(services, hashOf(token), expectedUserId);
+  throw new Refusal(401, 'signed_out', 'Please sign in again.');
 }
 
 /** The answer to any sign-in: a token or, where the browser app asks, a cookie. */

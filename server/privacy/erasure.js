@@ -5,6 +5,7 @@ import {addTime, DAY} from '../../domain/dates.js';
 import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
 import {cancelQueuedEmails} from '../mail/send.js';
+import {recordErasedSessions} from './erasedSessions.js';
 
 const KEYED_BY_EMAIL = ['emailCodes', 'signups', 'teamInvites'];
 
@@ -41,6 +42,7 @@ async function eraseUser(services, {id, email, role}) {
   // By address, to take in records from invites that they never accepted.
   await db.deleteFrom('clients').where('email', '=', email).execute();
   await deleteRecordsOfPreviousEmails(db, id);
+  await recordErasedSessions(db, id);
   await db.deleteFrom('users').where('id', '=', id).execute();
   for (const table of KEYED_BY_EMAIL)
     await db.deleteFrom(table).where('email', '=', email).execute();

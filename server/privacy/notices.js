@@ -12,6 +12,13 @@ export const deletionNotice = (user) =>
     `You asked for this account to be deleted, so it can’t be opened. Its data will be erased on ${erasureDay(user)}.`,
   );
 
+export const createErasureNotice = () =>
+  new Refusal(
+    403,
+    'account_deleted',
+    'You asked for this account to be deleted, and its data has been erased.',
+  );
+
 export const deletionEmail = (user) => ({
   subject: 'Your Stepwell account is being deleted',
   heading: 'We have your deletion request',

@@ -13,7 +13,7 @@ import {proveEmail} from '../../support/signIn.js';
 import {readEveryTable} from '../../support/tables.js';
 
 const TABLES_WITHOUT_USER_DATA =
-  /^(migrations|sweep_state|rate_limits|graphile_worker\.(?!_private_jobs))/;
+  /^(migrations|erased_sessions|sweep_state|rate_limits|graphile_worker\.(?!_private_jobs))/;
 
 const getUploadId = (url) => path.parse(url).name;
 
