@@ -129,7 +129,7 @@ export default {
   timer: {
     rest: 'Rest',
     hold: 'Hold',
-    set: 'Keep going',
+    set: 'to go',
     offer_hold: 'Hold for {{time}}',
     offer_set: 'Set {{number}} · {{time}}',
     start: 'Start timer',
