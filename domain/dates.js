@@ -1,13 +1,18 @@
 // A date is 'YYYY-MM-DD' and belongs to no zone. An instant is an ISO string
 // in UTC. Both sort as text.
-import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-// Schedules step through the same few dates for every client.
+// Schedules step through the same few dates for every client. A Map is several
+// times faster here than lodash's memoize.
+function memoize(compute) {
+  const results = new Map();
+  return (key) => results.get(key) ?? results.set(key, compute(key)).get(key);
+}
+
 const dayNumber = memoize((date) => Date.parse(date) / DAY);
 const dateOfDay = memoize((day) =>
   new Date(day * DAY).toISOString().slice(0, 10),

@@ -39,8 +39,9 @@ export async function openDatabase(databaseUrl, log) {
   const pool = createPool(databaseUrl, log, {
     Client: PreparingClient,
     types,
-    // Compiling would take longer than any of these queries runs.
-    options: '-c jit=off',
+    // JIT compilation would take longer than any of these queries runs. At the
+    // default random_page_cost, a list scans small tables once for each client.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   try {
     await pool.query('select 1');

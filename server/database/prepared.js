@@ -1,13 +1,41 @@
 import {CompiledQuery} from 'kysely';
 import pg from 'pg';
 
-const statementNames = new Map();
+const statementsByText = new Map();
+
+const toCamelCase = (name) =>
+  name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+/**
+ * Builds each row object once, from an array. By default pg builds one and
+ * Kysely's plugin copies it, which takes four times as long for a wide row.
+ */
+function createRowBuilder(fields) {
+  const names = fields.map(({name}) => toCamelCase(name));
+  const emptyRow = Object.fromEntries(names.map((name) => [name, null]));
+  return (values) => {
+    const row = {...emptyRow};
+    for (let index = 0; index < names.length; index++)
+      row[names[index]] = values[index];
+    return row;
+  };
+}
 
 /** Sends statements declared with `prepared` by name, which Kysely can't do. */
 export class PreparingClient extends pg.Client {
   query(text, ...rest) {
-    const name = statementNames.get(text);
-    return super.query(name ? {name, text} : text, ...rest);
+    const statement = statementsByText.get(text);
+    return statement
+      ? this.#executeStatement(statement, ...rest)
+      : super.query(text, ...rest);
+  }
+
+  async #executeStatement(statement, values) {
+    const result = await super.query(statement.config, values);
+    // PostgreSQL rejects a prepared statement whose columns have changed.
+    statement.buildRow ??= createRowBuilder(result.fields);
+    result.rows = result.rows.map(statement.buildRow);
+    return result;
   }
 }
 
@@ -16,9 +44,12 @@ export class PreparingClient extends pg.Client {
  * queries. Returns `(db, ...values) => rows`, with columns in camelCase.
  */
 export function prepared(text) {
-  if (!statementNames.has(text)) {
-    statementNames.set(text, `stepwell_${statementNames.size}`);
+  if (!statementsByText.has(text)) {
+    const name = `stepwell_${statementsByText.size}`;
+    statementsByText.set(text, {config: {name, text, rowMode: 'array'}});
   }
-  return async (db, ...values) =>
-    (await db.executeQuery(CompiledQuery.raw(text, values))).rows;
+  return async (db, ...values) => {
+    const query = CompiledQuery.raw(text, values);
+    return (await db.withoutPlugins().executeQuery(query)).rows;
+  };
 }

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import times from 'lodash/times.js';
 import {
   decide,
   isMeantFor,
@@ -10,7 +11,11 @@ import {addSchedules, selectClients, selectRules} from './facts.js';
 import {noteRun} from './runState.js';
 import {sendAll} from './sending.js';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 250;
+
+// PostgreSQL works on one batch while this process evaluates another.
+const CONCURRENT_BATCH_COUNT = 3;
+
 const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
 
 const findEnabledRules = selectRules('r.enabled');
@@ -28,25 +33,37 @@ const markRules = prepared(
   'update rules set last_run_at = $2 where id = any($1)',
 );
 
-const sweepBatch = (outer, {rulesByPro, now}, clientIds) =>
+/** The `{client, rules}` pairs, among `clientIds`, that may get a message in this run. */
+const findCandidates = async (db, {rulesByPro, now}, clientIds) =>
+  (await findClients(db, now, clientIds))
+    .map((client) => ({
+      client,
+      rules: (client.proIds ?? [])
+        .flatMap((proId) => rulesByPro[proId] ?? [])
+        .filter((rule) => isMeantFor(rule, client)),
+    }))
+    .filter(({client, rules}) => mayGetMessage(rules, client, now));
+
+const sendDueMessages = (outer, run, clientIds) =>
   inTransaction(outer, async (services) => {
     const {db} = services;
+    const {now} = run;
     await takeTurn(db);
-    const likely = (await findClients(db, now, clientIds))
-      .map((client) => ({
-        client,
-        rules: (client.proIds ?? [])
-          .flatMap((proId) => rulesByPro[proId] ?? [])
-          .filter((rule) => isMeantFor(rule, client)),
-      }))
-      .filter(({client, rules}) => mayGetMessage(rules, client, now));
-    if (likely.length === 0) return;
-    const messages = (await addSchedules(db, likely, now)).flatMap(
+    const candidates = await findCandidates(db, run, clientIds);
+    const messages = (await addSchedules(db, candidates, now)).flatMap(
       ({client, rules}) =>
         decide(rules, client, now).map((message) => ({...message, client})),
     );
     if (messages.length > 0) await sendAll(services, messages, now);
   });
+
+/** Rules out most clients without the lock. The rest are read again under it. */
+async function sweepBatch(services, run, clientIds) {
+  const candidates = await findCandidates(services.db, run, clientIds);
+  const candidateIds = candidates.map(({client}) => client.id);
+  if (candidateIds.length > 0)
+    await sendDueMessages(services, run, candidateIds);
+}
 
 /** Halves a batch that fails until only the clients at fault are left, and returns their ids. */
 async function sweepAround(services, run, clientIds) {
@@ -71,6 +88,14 @@ async function sweepAround(services, run, clientIds) {
   }
 }
 
+async function* generateIdBatches(db) {
+  let rows = await findNextIds(db, BEFORE_EVERY_ID);
+  while (rows.length > 0) {
+    yield rows.map(({id}) => id);
+    rows = await findNextIds(db, rows.at(-1).id);
+  }
+}
+
 const findPros = prepared(
   'select distinct pro_id from care_team where client_id = any($1)',
 );
@@ -83,12 +108,12 @@ export async function sweepRules(services) {
   const run = {now, rulesByPro: groupBy(rules, 'proId')};
 
   const failedIds = [];
-  let batch = rules.length > 0 ? await findNextIds(db, BEFORE_EVERY_ID) : [];
-  while (batch.length > 0) {
-    const ids = batch.map(({id}) => id);
-    failedIds.push(...(await sweepAround(services, run, ids)));
-    batch = await findNextIds(db, ids.at(-1));
+  const batches = rules.length > 0 ? generateIdBatches(db) : [];
+  async function consumeBatches() {
+    for await (const clientIds of batches)
+      failedIds.push(...(await sweepAround(services, run, clientIds)));
   }
+  await Promise.all(times(CONCURRENT_BATCH_COUNT, consumeBatches));
 
   // A rule that missed a client hasn't had its run, so the next one catches up.
   const behind = new Set(

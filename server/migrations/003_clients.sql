@@ -83,6 +83,7 @@ create table stage_changes (
   changed_by uuid references users on delete set null
 );
 create index on stage_changes (client_id);
+create index on stage_changes (changed_by);
 
 -- Days on which nothing is due. Both dates are included.
 create table client_breaks (
@@ -108,3 +109,4 @@ create table access_history (
   unique (client_id, pro_id, area, action, period)
 );
 create index on access_history (client_id, id desc);
+create index on access_history (pro_id);

@@ -26,6 +26,7 @@ create table programme_versions (
   saved_by uuid references users on delete set null,
   primary key (programme_id, version)
 );
+create index on programme_versions (saved_by);
 
 -- A log names only its workout and version, so that id must lead to one programme.
 create table programme_workouts (
@@ -62,3 +63,5 @@ create table publications (
 );
 create index on publications (client_id, id);
 create index on publications (programme_id, version);
+create index on publications (published_by);
+create index publications_by_end on publications (client_id, coalesce(superseded_on, 'infinity'));

@@ -31,7 +31,9 @@ create index on logs (logged_by) where logged_by is not null;
 create index logs_by_due_date on logs (client_id, due_date)
   include (workout_id, scheduled);
 create index logs_by_completion on logs (client_id, completed_at desc)
-  include (pain);
+  include (pain, programme_id);
+-- Serves queries for pain >= HIGH_PAIN, which few logs match.
+create index logs_with_high_pain on logs (client_id, completed_at) where pain >= 7;
 
 create table log_corrections (
   log_id text collate "C" not null references logs on delete cascade,
@@ -52,6 +54,7 @@ create table pain_flags (
   opened_by uuid references users on delete set null
 );
 create index on pain_flags (log_id);
+create index on pain_flags (opened_by);
 create unique index open_pain_flags on pain_flags (client_id, log_id)
   where opened_at is null;
 

@@ -33,6 +33,7 @@ create unique index messages_sent_once on messages (sender_id, client_msg_id, th
   where client_msg_id is not null;
 create index messages_written on messages (thread_id, seq) include (sender_id)
   where not automated;
+create index on messages (sender_id);
 create index on messages (image_url) where image_url is not null;
 create index on messages (log_id) where log_id is not null;
 
@@ -42,6 +43,7 @@ create table thread_reads (
   up_to integer not null,
   primary key (thread_id, user_id)
 );
+create index on thread_reads (user_id);
 
 -- For someone new to a care team, only what still awaits a reply is unread.
 create function start_after_last_reply() returns trigger

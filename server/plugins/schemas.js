@@ -1,8 +1,12 @@
 import plugin from 'fastify-plugin';
-import {problemsByField, UNKNOWN_RECORD} from '../../domain/fields.js';
+import memoize from 'lodash/memoize.js';
+import {problemsByField, UNKNOWN_RECORD, z} from '../../domain/fields.js';
 import {forbidden, Refusal} from '../errors.js';
 
 const MOST_PROBLEMS = 50;
+
+// A compiled schema gives the same results, faster. Compiling on first use keeps the start quick.
+const compileSchema = memoize((schema) => z.compile(schema));
 
 /** The input as the schema tidies it, or a refusal that names each bad field. */
 export function checked(schema, input) {
@@ -20,7 +24,7 @@ export function checked(schema, input) {
 export default plugin(async function schemas(app) {
   app.setValidatorCompiler(({schema}) => (input) => {
     try {
-      return {value: checked(schema, input)};
+      return {value: checked(compileSchema(schema), input)};
     } catch (error) {
       return {error};
     }
@@ -28,6 +32,6 @@ export default plugin(async function schemas(app) {
   app.setSerializerCompiler(
     ({schema}) =>
       (answer) =>
-        JSON.stringify(schema.parse(answer)),
+        JSON.stringify(compileSchema(schema).parse(answer)),
   );
 });

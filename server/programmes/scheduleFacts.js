@@ -4,7 +4,7 @@ import {prepared} from '../database/prepared.js';
 
 export const publicationsSince = (since) => `(
   select coalesce(json_agg(outline order by id), '[]') from publications
-  where client_id = c.id and (superseded_on is null or superseded_on > ${since}))`;
+  where client_id = c.id and coalesce(superseded_on, 'infinity') > ${since})`;
 
 export const allBreaks = `(
   select coalesce(json_agg(json_build_object(
