@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <link rel="icon" href="/app/favicon.svg" type="image/svg+xml" />
     <link rel="stylesheet" href="/dev/page/page.css" />
-    <script type="module" src="/dev/page/page.js"></script>
+    <script type="module" src="/dev/page/index.js"></script>
     <title>Stepwell dev tools</title>
   </head>
   <body>
@@ -13,7 +13,7 @@
       <h1>
         <img src="/app/favicon.svg" alt="" /> Stepwell <span>dev tools</span>
       </h1>
-      <a href="/app/" target="_blank">Open the app</a>
+      <a id="open-app" target="_blank">Open the app</a>
       <a href="/openapi.json" target="_blank">OpenAPI</a>
       <button id="reset">Reset demo</button>
     </header>
@@ -24,7 +24,7 @@
           <figcaption>A professional</figcaption>
           <iframe
             data-host="pro"
-            name="maya@demo.example"
+            data-email="maya@demo.example"
             title="The app as a professional"
           ></iframe>
         </figure>
@@ -32,7 +32,7 @@
           <figcaption>Her client</figcaption>
           <iframe
             data-host="client"
-            name="sam@demo.example"
+            data-email="sam@demo.example"
             title="The app as a client"
           ></iframe>
         </figure>

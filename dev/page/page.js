@@ -1,5 +1,6 @@
 const REFRESH_MS = 2000;
 const MOST_SHOWN = 30;
+const APP_URL = `http://localhost:${location.port}/app/`;
 
 const byId = (id) => document.getElementById(id);
 
@@ -74,14 +75,7 @@ const loginButton = ({name, email, role}) =>
     {
       className: role === 'pro' ? 'main' : '',
       title: email,
-      onclick: action(async () => {
-        await call('login', {
-          email,
-          session: 'cookie',
-          deviceName: 'Test login',
-        });
-        location.assign('/app/');
-      }),
+      onclick: () => open(`${APP_URL}#${new URLSearchParams({login: email})}`),
     },
     role === 'pro' ? `${name} (professional)` : name,
   );
@@ -134,10 +128,14 @@ byId('reset').onclick = action(async () => {
   location.reload();
 });
 
-// Each frame has a host name of its own, and so a sign-in of its own.
+byId('open-app').href = APP_URL;
+
+// Each frame has its own subdomain, and so its own session cookie.
 for (const frame of document.querySelectorAll('iframe')) {
-  frame.allow = 'clipboard-write; screen-wake-lock; web-share; camera';
-  frame.src = `http://${frame.dataset.host}.localhost:${location.port}/app/`;
+  const {host, email} = frame.dataset;
+  frame.allow = 'clipboard-write; screen-wake-lock; camera';
+  if (navigator.share) frame.allow += '; web-share';
+  frame.src = `http://${host}.${location.host}/app/#defaultLogin=${email}`;
 }
 
 await refresh();

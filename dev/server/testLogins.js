@@ -1,13 +1,9 @@
-import plugin from 'fastify-plugin';
 import {answerSignIn} from '../../server/accounts/sessions.js';
 import {openPage} from '../../server/browserApp.js';
 import {forbidden} from '../../server/errors.js';
 
-const forFrames = (cookie) =>
-  cookie.replace(/SameSite=\w+/, 'SameSite=None; Secure; Partitioned');
-
 /** Signs in to any account without a code. */
-export default plugin(async function testLogins(app) {
+export default async function testLogins(app) {
   const {services} = app;
   const accounts = () =>
     services.db
@@ -25,14 +21,4 @@ export default plugin(async function testLogins(app) {
       .executeTakeFirstOrThrow(forbidden);
     return answerSignIn(services, reply, user.id, body);
   });
-
-  // The /dev page frames the app from pro.localhost and client.localhost, which
-  // browsers count as other sites.
-  app.addHook('onSend', async (request, reply) => {
-    const cookies = reply.getHeader('set-cookie');
-    if (!cookies || !request.hostname.endsWith('.localhost')) return;
-    reply
-      .removeHeader('set-cookie')
-      .header('set-cookie', [cookies].flat().map(forFrames));
-  });
-});
+}

@@ -9,16 +9,24 @@ const device = await withDevClock(
   createBrowserDevice({push: createPushRecorder(location.origin)}),
 );
 
-// The /dev page names each of its frames after the account to open in it.
-if (window.name.includes('@')) {
+// Links from the /dev page name an account: #login=<email> switches to it, and
+// #defaultLogin=<email> uses it if nobody is signed in.
+async function signInFromFragment() {
+  const params = new URLSearchParams(location.hash.slice(1));
+  history.replaceState(null, '', location.pathname + location.search);
   const {user} = await (await fetch('/auth/session')).json();
-  if (!user)
+  const email =
+    params.get('login') ?? (user ? null : params.get('defaultLogin'));
+  if (email)
     await devCall(device, 'login', {
-      email: window.name,
+      email,
       session: 'cookie',
       deviceName: device.name,
-    }).catch(console.warn);
-  window.name = '';
+    });
 }
+
+// A deleted account can't sign in, so the app then opens on Welcome.
+if (/^#(login|defaultLogin)=/.test(location.hash))
+  await signInFromFragment().catch(console.warn);
 
 mount({device, welcomeExtra: TestLogins});
