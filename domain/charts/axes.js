@@ -26,8 +26,8 @@ export function getValueTicks(values, {min, max} = {}) {
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const listTicks = (step) =>
     range(
-      Math.floor(roundTo(lowest / step, 6)),
-      Math.ceil(roundTo(highest / step, 6)) + 1,
+      Math.floor(roundTo(lowest / step, 9)),
+      Math.ceil(roundTo(highest / step, 9)) + 1,
     ).map((multiple) => roundTo(multiple * step, 2));
 
   return STEP_MULTIPLIERS.map((multiplier) =>

@@ -1,17 +1,13 @@
 import clamp from 'lodash/clamp.js';
-import orderBy from 'lodash/orderBy.js';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 
 const overlaps = (a, b) =>
   a.left < b.left + b.width && b.left < a.left + a.width;
 
-/**
- * Gives each marker `{date, label, isMajor}` its `x` and a `labelBox` of
- * `{left, width}` within `width`. Where labels would overlap, major markers and
- * then later ones keep theirs; the others' `labelBox` is null.
- */
-export function layOutMarkers(markers, {width, getX, measureLabel}) {
+function layOutRow(markers, {width, getX, measureLabel}) {
   const labelBoxes = [];
-  return orderBy(markers, ['isMajor', 'date'])
+  return sortBy(markers, 'date')
     .reverse()
     .map((marker) => {
       const x = getX(marker.date);
@@ -27,3 +23,13 @@ export function layOutMarkers(markers, {width, getX, measureLabel}) {
       return {...marker, x, labelBox};
     });
 }
+
+/**
+ * Splits markers `{date, label, isMajor}` into up to two rows, major ones first.
+ * Each marker gets its `x` and a `labelBox` of `{left, width}` within `plot.width`.
+ * Of two labels that would overlap, the earlier one's `labelBox` is null.
+ */
+export const layOutMarkerRows = (markers, plot) =>
+  partition(markers, 'isMajor')
+    .filter((row) => row.length > 0)
+    .map((row) => layOutRow(row, plot));

@@ -4,9 +4,9 @@ import mean from 'lodash/mean.js';
 import meanBy from 'lodash/meanBy.js';
 import {daysBetween} from '../dates.js';
 
-// In layout units: below the first, a line through every point is unreadable.
+// Spacings are in layout units. A line through closer points is unreadable.
 const MIN_POINT_SPACING = 5;
-const AVERAGE_SPACING = 10;
+const MIN_AVERAGE_SPACING = 8;
 
 /** The values of `keys` in `points`, without nulls. */
 export const listValues = (points, keys) =>
@@ -42,13 +42,14 @@ function averagePoints(points, keys) {
 
 /**
  * The vertices of a chart's lines: the positioned points themselves or, when
- * `width` can't fit them, their averages over periods of whole weeks.
+ * `width` can't fit them, their averages per day or per whole number of weeks.
  */
 export function getLineVertices(points, keys, {dayCount, width}) {
   if (points.length * MIN_POINT_SPACING <= width) {
     return {vertices: points, isAveraged: false};
   }
-  const periodDays = 7 * Math.ceil((dayCount * AVERAGE_SPACING) / width / 7);
+  const minPeriodDays = (dayCount * MIN_AVERAGE_SPACING) / width;
+  const periodDays = minPeriodDays <= 1 ? 1 : 7 * Math.ceil(minPeriodDays / 7);
   const periods = groupBy(points, ({dayOffset}) =>
     Math.floor(Math.round(dayOffset) / periodDays),
   );

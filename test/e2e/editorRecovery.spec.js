@@ -11,21 +11,9 @@ import {
   seedKneeRehab,
 } from '../support/editorSteps.js';
 import {editOf} from '../support/records.js';
+import {listStoredKeys} from '../support/storedKeys.js';
 
 const NETWORK_ERROR = 'Check your connection and try again.';
-
-/** Runs in the page. Drafts are written to IndexedDB asynchronously. */
-function listStoredKeys() {
-  return new Promise((resolve) => {
-    indexedDB.open('stepwell').onsuccess = ({target}) => {
-      const request = target.result
-        .transaction('records')
-        .objectStore('records')
-        .getAllKeys();
-      request.onsuccess = () => resolve(request.result);
-    };
-  });
-}
 
 test('unsaved work survives a reload', async ({server, open}) => {
   const {pro, programme} = await seedKneeRehab(server);

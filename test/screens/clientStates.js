@@ -34,6 +34,17 @@ const states = {
   log: {path: 'logs/:logId'},
   'log-correction': {path: 'logs/:logId/correct'},
 
+  progress: {path: 'progress'},
+  'progress-empty': {user: 'priya', path: 'progress'},
+  'progress-point': {
+    path: 'progress',
+    steps: [{button: /^Pain and effort chart/}],
+  },
+  'progress-table': {
+    path: 'progress',
+    steps: [{button: 'Pain and effort as a table'}],
+  },
+
   messages: {path: 'messages'},
   'messages-empty': {user: 'longNameClient', path: 'messages'},
   thread: {user: 'ben', path: 'messages', steps: [{button: /Your care team/}]},

@@ -25,6 +25,7 @@ const states = {
   'record-pause': {path: 'clients/:sam', steps: openRecordMenu('Pause')},
   'record-archive': {path: 'clients/:sam', steps: openRecordMenu('Archive')},
   'record-details': {path: 'clients/:sam/details'},
+  'record-progress': {path: 'clients/:sam/progress'},
   'record-messages': {path: 'clients/:ben/messages'},
   'record-access': {path: 'clients/:sam/access'},
   'record-notes': {

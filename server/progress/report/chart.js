@@ -1,5 +1,5 @@
 import {getDateTicks} from '../../../domain/charts/axes.js';
-import {layOutMarkers} from '../../../domain/charts/markers.js';
+import {layOutMarkerRows} from '../../../domain/charts/markers.js';
 import {
   getLineVertices,
   listValues,
@@ -10,7 +10,10 @@ import {dateText} from '../../handout/words.js';
 import {COLOURS, PAGE} from '../../pdf/document.js';
 import {putLine} from './text.js';
 
-const PLOT = {left: PAGE.left + 34, width: PAGE.width - 38, height: 72};
+const PLOT = {left: PAGE.left + 34, width: PAGE.width - 38};
+const CHART_HEIGHT = 120;
+const MARKER_ROW_HEIGHT = 11;
+const MARKER_LINE = {colour: COLOURS.muted, width: 0.3};
 const LABEL = {size: 8, colour: COLOURS.muted};
 const DATE_LABEL_WIDTH = 56;
 const LEGEND_ITEM_WIDTH = 48;
@@ -73,34 +76,23 @@ function drawAxes(pdf, {from, to, max, formatValue}, {getDateX, getY}) {
   }
 }
 
-function drawMarkers(pdf, {markers, max}, {getDateX, getY}) {
-  const top = getY(max) - 3;
-  const laidOut = layOutMarkers(markers, {
-    width: PLOT.width,
-    getX: (date) => getDateX(date) - PLOT.left,
-    measureLabel: (label) => pdf.widthOf(label, LABEL) + 4,
-  });
-  for (const {date, label, labelBox, isMajor} of laidOut) {
-    const x = getDateX(date);
-    const bottom = labelBox || isMajor ? getY(0) : getY(max);
-    drawPolyline(
-      pdf,
-      [
-        [x, top],
-        [x, bottom],
-      ],
-      {colour: COLOURS.muted, dashed: !isMajor, width: 0.5},
-    );
-    if (labelBox) {
+function drawMarkers(pdf, markerRows, {top, bottom}) {
+  const lineTop = top - 3;
+  markerRows.toReversed().forEach((markers, rowIndex) => {
+    for (const {x, label, labelBox, isMajor} of markers) {
+      const lineBottom = labelBox || isMajor ? bottom : top;
+      const positions = [lineTop, lineBottom].map((y) => [PLOT.left + x, y]);
+      drawPolyline(pdf, positions, {...MARKER_LINE, dashed: !isMajor});
+      if (labelBox === null) continue;
       putLine(pdf, label, {
         ...LABEL,
         x: PLOT.left + labelBox.left,
-        y: top - 11,
+        y: lineTop - (rowIndex + 1) * MARKER_ROW_HEIGHT,
         width: labelBox.width,
         align: 'center',
       });
     }
-  }
+  });
 }
 
 function drawSeries(pdf, line, {points, vertices, isAveraged}, {getX, getY}) {
@@ -139,16 +131,21 @@ export function drawChart(pdf, chart) {
     return;
   }
 
-  const bottom = titleY + 32 + PLOT.height;
   const getX = (dayOffset) => PLOT.left + (dayOffset / dayCount) * PLOT.width;
-  const scales = {
-    getX,
-    getDateX: (date) => getX(daysBetween(from, date)),
-    getY: (value) => bottom - (value / max) * PLOT.height,
-  };
+  const getDateX = (date) => getX(daysBetween(from, date));
+  const markerRows = layOutMarkerRows(chart.markers, {
+    width: PLOT.width,
+    getX: (date) => getDateX(date) - PLOT.left,
+    measureLabel: (label) => pdf.widthOf(label, LABEL) + 4,
+  });
+  const top = titleY + 23 + markerRows.length * MARKER_ROW_HEIGHT;
+  const bottom = titleY + CHART_HEIGHT;
+  const getY = (value) => bottom - (value / max) * (bottom - top);
+  const scales = {getX, getDateX, getY};
+
   if (series.length > 1) drawLegend(pdf, series, titleY + 3);
   drawAxes(pdf, chart, scales);
-  drawMarkers(pdf, chart, scales);
+  drawMarkers(pdf, markerRows, {top, bottom});
   for (const line of series) {
     drawSeries(pdf, line, {points, vertices, isAveraged}, scales);
   }

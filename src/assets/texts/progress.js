@@ -60,7 +60,7 @@ export default {
     },
     definitions: {
       loadKg: 'Heaviest set in each workout',
-      volumeKg: 'Reps × load, added up for each workout',
+      volumeKg: 'Total of reps × load in each workout',
       reps: 'Total reps in each workout',
       seconds: 'Total time in each workout',
       metres: 'Total distance in each workout',

@@ -4,6 +4,8 @@ import {useFormat} from '../../hooks/index.js';
 import {Text} from '../index.js';
 import {HORIZONTAL_INSET} from './usePlotLayout.js';
 
+const DATE_AXIS_GAP = 3;
+
 const Label = (props) => (
   <Text variant="caption" tone="muted" numberOfLines={1} {...props} />
 );
@@ -11,7 +13,10 @@ const Label = (props) => (
 export const ValueAxis = ({ticks, formatValue, height, layout}) => (
   <View
     aria-hidden
-    style={[styles.valueAxis, {height, marginBottom: layout.labelHeight}]}
+    style={[
+      styles.valueAxis,
+      {height, marginBottom: layout.labelHeight + DATE_AXIS_GAP},
+    ]}
   >
     {ticks.map((tick) => (
       <Label key={tick} align="right">
@@ -29,7 +34,7 @@ export function DateAxis({layout}) {
     Math.min(layout.getDateX(date) - width / 2, maxLeft);
 
   return (
-    <View style={{height: layout.labelHeight}}>
+    <View style={{height: layout.labelHeight, marginTop: DATE_AXIS_GAP}}>
       {dateTicks.dates.map((date) => (
         <Label
           key={date}
@@ -44,24 +49,23 @@ export function DateAxis({layout}) {
   );
 }
 
-export function MarkerLabels({layout}) {
-  const labelled = layout.markers.filter(({labelBox}) => labelBox);
-  if (labelled.length === 0) return null;
-  return (
-    <View style={{height: layout.labelHeight}}>
-      {labelled.map(({label, labelBox, isMajor}) => (
-        <Label
-          key={labelBox.left}
-          tone={isMajor ? 'ink' : 'muted'}
-          weight={isMajor ? 'medium' : 'regular'}
-          style={[styles.positioned, labelBox]}
-        >
-          {label}
-        </Label>
-      ))}
+export const MarkerLabels = ({layout}) =>
+  layout.markerRows.map((markers, rowIndex) => (
+    <View key={rowIndex} style={{height: layout.labelHeight}}>
+      {markers
+        .filter(({labelBox}) => labelBox)
+        .map(({label, labelBox, isMajor}) => (
+          <Label
+            key={labelBox.left}
+            tone={isMajor ? 'ink' : 'muted'}
+            weight={isMajor ? 'medium' : 'regular'}
+            style={[styles.positioned, labelBox]}
+          >
+            {label}
+          </Label>
+        ))}
     </View>
-  );
-}
+  ));
 
 const styles = StyleSheet.create({
   valueAxis: {

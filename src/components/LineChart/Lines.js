@@ -1,9 +1,12 @@
+import clamp from 'lodash/clamp.js';
 import {Circle, G, Line, Path} from 'react-native-svg';
 import {Grid, LineChart} from 'react-native-svg-charts';
 import {useColors} from '../../assets/styles/index.js';
 import {HORIZONTAL_INSET} from './usePlotLayout.js';
 
 const UNLABELLED_MARKER_HEIGHT = 6;
+const MIN_DOT_DIAMETER = 3.5;
+const MAX_DOT_DIAMETER = 7;
 
 /** The SVG props of a series' line. */
 export const getStrokeProps = ({tone = 'accent', dashed}, colors) => ({
@@ -44,7 +47,7 @@ function MarkerLines({y, markers}) {
 }
 
 /** One path of round-capped stubs, since hundreds of Circles are slow on phones. */
-function Dots({x, y, points, seriesKey, color, isFaint}) {
+function Dots({x, y, points, seriesKey, color, diameter, opacity}) {
   const path = points
     .filter((point) => point[seriesKey] != null)
     .map((point) => `M${x(point.dayOffset)} ${y(point[seriesKey])}h0.01`)
@@ -54,8 +57,8 @@ function Dots({x, y, points, seriesKey, color, isFaint}) {
       d={path}
       stroke={color}
       strokeLinecap="round"
-      strokeWidth={isFaint ? 3 : 6.5}
-      strokeOpacity={isFaint ? 0.25 : 1}
+      strokeWidth={diameter}
+      strokeOpacity={opacity}
     />
   );
 }
@@ -93,6 +96,12 @@ export default function Lines({
   selectedPoint,
 }) {
   const colors = useColors();
+  const pointSpacing = layout.width / points.length;
+  const dotDiameter = clamp(
+    pointSpacing / 2,
+    MIN_DOT_DIAMETER,
+    MAX_DOT_DIAMETER,
+  );
   const data = series.map((line) => ({
     data: layout.vertices.map((vertex) => ({
       dayOffset: vertex.dayOffset,
@@ -119,14 +128,15 @@ export default function Lines({
       }}
     >
       <GridLines belowChart values={valueTicks} />
-      <MarkerLines belowChart markers={layout.markers} />
+      <MarkerLines belowChart markers={layout.markerRows.flat()} />
       {series.map((line) => (
         <Dots
           key={line.key}
           points={points}
           seriesKey={line.key}
           color={getStrokeProps(line, colors).stroke}
-          isFaint={layout.isAveraged}
+          diameter={dotDiameter}
+          opacity={layout.isAveraged ? 0.3 : 1}
         />
       ))}
       {selectedPoint && <Selection point={selectedPoint} series={series} />}

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {getDateTicks} from '../../../domain/charts/axes.js';
-import {layOutMarkers} from '../../../domain/charts/markers.js';
+import {layOutMarkerRows} from '../../../domain/charts/markers.js';
 import {getLineVertices} from '../../../domain/charts/points.js';
 import {daysBetween} from '../../../domain/dates.js';
 import {type} from '../../assets/styles/index.js';
@@ -40,7 +40,7 @@ export function usePlotLayout({points, keys, markers, from, to}) {
       to,
       Math.max(Math.floor(width / (dateLabelWidth + HORIZONTAL_INSET)), 1),
     ),
-    markers: layOutMarkers(markers, {
+    markerRows: layOutMarkerRows(markers, {
       width,
       getX: getDateX,
       measureLabel: (label) => (label.length + 1) * CHARACTER_WIDTH * fontScale,

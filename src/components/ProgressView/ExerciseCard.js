@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: sizes.target,
     paddingLeft: space.sm,
+    paddingVertical: space.sm,
     borderRadius: radius.control,
   },
   name: {flexShrink: 1},

@@ -49,7 +49,7 @@ export default function Highlights({progress}) {
 
 const styles = StyleSheet.create({
   row: {alignItems: 'stretch'},
-  tile: {flexGrow: 1, minWidth: 88},
-  texts: {paddingHorizontal: space.md, paddingVertical: space.sm + 2},
+  tile: {flexGrow: 1, minWidth: 80},
+  texts: {padding: space.md, paddingRight: space.xs},
   label: {maxWidth: 128},
 });
