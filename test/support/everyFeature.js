@@ -94,8 +94,9 @@ async function train({clock}, {pro, client, programme}) {
     correctedAt: clock.now(),
   });
   await pro.post(`/logs/${log.id}/open`);
+  const soreReportId = randomUUID();
   await client.post('/sore-reports', {
-    id: randomUUID(),
+    id: soreReportId,
     clientId,
     pain: 6,
     comment: CLIENT_MARK,
@@ -107,7 +108,7 @@ async function train({clock}, {pro, client, programme}) {
   });
   const from = addDays(programme.startDate, 10);
   await pro.post(`/clients/${clientId}/pause`, {from, to: from});
-  return {log};
+  return {log, soreReportId};
 }
 
 async function recordMeasure(server, {pro, client}) {

@@ -78,14 +78,16 @@ export const addMeasure = (pro, {clientId}, fields) =>
     ...fields,
   });
 
+export async function joinTeam(inviter, invitee) {
+  await inviter.post('/team/invites', {email: invitee.email});
+  const {receivedInvites} = await invitee.get('/team');
+  await invitee.post(`/team/invites/${receivedInvites[0].id}/accept`);
+}
+
 /** Creates a team that `owner` owns and `members` have joined. */
 export async function addTeam(owner, ...members) {
   const {team} = await owner.post('/team', {name: 'Riverside Physio'});
-  for (const member of members) {
-    await owner.post('/team/invites', {email: member.email});
-    const {receivedInvites} = await member.get('/team');
-    await member.post(`/team/invites/${receivedInvites[0].id}/accept`);
-  }
+  for (const member of members) await joinTeam(owner, member);
   return team;
 }
 

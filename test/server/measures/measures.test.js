@@ -81,6 +81,17 @@ test('deleting a value keeps the others', async () => {
   assert.deepEqual(toPairs(updated), [['2027-02-01', 70]]);
 });
 
+test('a value of another client’s measure cannot be changed through one’s own', async () => {
+  const {valuesUrl} = await createFixture();
+  const {measure: otherMeasure} = await createFixture({firstValue: 90});
+  const url = `${valuesUrl}/${otherMeasure.values[0].id}`;
+  assert.equal(
+    (await pro.call('PUT', url, {date: MONDAY, value: 1})).status,
+    403,
+  );
+  assert.equal((await pro.call('DELETE', url)).status, 403);
+});
+
 test('a criterion requires a target', async () => {
   const {measure} = await createFixture();
   const {body} = await pro.call('PUT', `/measures/${measure.id}`, {
