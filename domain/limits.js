@@ -10,9 +10,11 @@ export const LIMITS = {
   videoBytes: 200 * MB,
   workouts: 400,
   items: 40,
+  steps: 60_000,
   weeks: 52,
   sets: 20,
   importRows: 2000,
+  importCells: 400_000,
   importBytes: 5 * MB,
 };
 

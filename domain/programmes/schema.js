@@ -91,12 +91,28 @@ export const workoutsSchema = z
     'Two workouts have the same id.',
   );
 
+const toArray = (value) => (Array.isArray(value) ? value : []);
+
+// Runs on unvalidated input: a step of 3 bytes of JSON takes hundreds to validate or store.
+function checkStepCount(workouts, context) {
+  const stepCount = toArray(workouts)
+    .flatMap((workout) => toArray(workout?.items))
+    .reduce((count, item) => count + toArray(item?.steps).length, 0);
+  if (stepCount > LIMITS.steps) {
+    context.addIssue({
+      code: 'custom',
+      message: `A programme holds at most ${LIMITS.steps.toLocaleString('en-GB')} changes of dose.`,
+    });
+  }
+  return workouts;
+}
+
 /** What one version holds. */
 export const programmeSchema = z.object({
   title: line(120, 'Give the programme a title.'),
   startDate: date,
   weeks: week,
-  workouts: workoutsSchema,
+  workouts: z.preprocess(checkStepCount, workoutsSchema),
 });
 
 /** In week order, each with all its targets: one left out carries on unchanged. */

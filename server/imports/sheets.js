@@ -1,7 +1,8 @@
 import {once} from 'node:events';
 import {Worker} from 'node:worker_threads';
 import Papa from 'papaparse';
-import {peopleIn} from '../../domain/clients/importing.js';
+import {peopleIn, ROW_LIMIT} from '../../domain/clients/importing.js';
+import {LIMITS} from '../../domain/limits.js';
 import {invalid} from '../errors.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -35,20 +36,51 @@ function textOf(bytes) {
   }
 }
 
+/** Parses up to `maxRows` rows (0 for all), or LIMITS.importCells cells. `rest` is the text after them. */
+function parseRows(text, delimiter, maxRows = 0) {
+  const table = [];
+  let cellCount = 0;
+  let endIndex = 0;
+  let unclosedRow = null;
+  Papa.parse(text, {
+    delimiter,
+    preview: maxRows,
+    // Fast mode would split the whole text into lines first.
+    fastMode: false,
+    step({data: cells, errors, meta}, parser) {
+      cellCount += cells.length;
+      if (cellCount > LIMITS.importCells) {
+        parser.abort();
+        return;
+      }
+      table.push(cells);
+      endIndex = meta.cursor;
+      if (errors.some(({type}) => type === 'Quotes'))
+        unclosedRow ??= table.length;
+    },
+  });
+  return {table, unclosedRow, rest: text.slice(endIndex)};
+}
+
 function readCsv(bytes) {
   const text = textOf(bytes).replace(/\r+\n?/g, '\n');
-  const parse = (delimiter, preview) => Papa.parse(text, {delimiter, preview});
   // A title above the header misleads Papa Parse's own guess, so the header decides.
-  const {data, errors} = parse(
-    SEPARATORS.find((each) => peopleIn(parse(each, HEADER_WITHIN_ROWS).data)),
+  const delimiter = SEPARATORS.find((each) =>
+    peopleIn(parseRows(text, each, HEADER_WITHIN_ROWS).table),
   );
-  const unclosed = errors.find(({type}) => type === 'Quotes');
-  if (unclosed) {
+  const {table, unclosedRow, rest} = parseRows(text, delimiter);
+  if (unclosedRow) {
     throw badFile(
-      `Row ${unclosed.row + 1} has a quotation mark that isn’t closed. Remove it and choose the file again.`,
+      `Row ${unclosedRow} has a quotation mark that isn’t closed. Remove it and choose the file again.`,
     );
   }
-  return [{table: data}];
+  // A spreadsheet may export a million empty rows after the list.
+  if (/[^\s,;|"]/.test(rest)) {
+    throw badFile(
+      `${ROW_LIMIT} Its file may have ${LIMITS.importCells.toLocaleString('en-GB')} cells. Split the list and import each part.`,
+    );
+  }
+  return [{table}];
 }
 
 /** Each sheet of a CSV file or an xlsx workbook, as `{sheet, table}`. */

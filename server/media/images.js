@@ -7,32 +7,19 @@ import {decoding, tooManyPixels} from './refusals.js';
 
 const LONGEST_SIDE = {full: 1600, thumb: 480};
 
-// sharp can't decode HEIC. The decoder that can is synchronous and never gives
-// its memory back, so it runs in a thread of its own, one photo at a time.
-let heicQueue = Promise.resolve();
+// Some formats are decoded whole, at up to 8 bytes a pixel.
+const MAX_UNQUEUED_PIXELS = 13_000_000;
 
-async function openHeic(bytes) {
-  const decoded = heicQueue.then(() =>
-    once(
-      new Worker(new URL('./heicWorker.js', import.meta.url), {
-        workerData: bytes,
-        stdout: true,
-      }),
-      'message',
-    ),
-  );
-  heicQueue = Promise.allSettled([decoded]).then(() => null);
-  const [pixels] = await decoded;
-  if (!pixels) throw tooManyPixels();
-  const {data, width, height} = pixels;
-  return sharp(data, {raw: {width, height, channels: 4}});
-}
+// Each upload is read once, and the cache would keep its deleted file open.
+sharp.cache(false);
 
-async function open(bytes) {
-  const image = sharp(bytes, {limitInputPixels: false, failOn: 'error'});
-  const {width, height} = await image.metadata();
-  if (width * height > LIMITS.imagePixels) throw tooManyPixels();
-  return image.autoOrient();
+let lastDecode = Promise.resolve();
+
+/** Runs one `decode` at a time, so that simultaneous uploads don't add up in memory. */
+function queueDecode(decode) {
+  const result = lastDecode.then(decode);
+  lastDecode = Promise.allSettled([result]).then(() => null);
+  return result;
 }
 
 // sharp writes no metadata unless asked to, so the position is left behind.
@@ -46,15 +33,34 @@ const asJpeg = (image, size) =>
     .jpeg({quality: 82})
     .toBuffer();
 
+// sharp can't decode HEIC. The decoder that can is synchronous and never gives
+// its memory back, so it runs in a thread of its own.
+async function convertHeic(file) {
+  const worker = new Worker(new URL('./heicWorker.js', import.meta.url), {
+    workerData: await readFile(file),
+    stdout: true,
+  });
+  const [pixels] = await once(worker, 'message');
+  await worker.terminate();
+  if (!pixels) throw tooManyPixels();
+  const {data, width, height} = pixels;
+  return asJpeg(sharp(data, {raw: {width, height, channels: 4}}), 'full');
+}
+
+async function convertImage({file, mime}) {
+  if (mime.startsWith('image/hei')) return queueDecode(() => convertHeic(file));
+
+  const image = sharp(file, {limitInputPixels: false, failOn: 'error'});
+  const {width, height} = await image.metadata();
+  const pixelCount = width * height;
+  if (pixelCount > LIMITS.imagePixels) throw tooManyPixels();
+  const convert = () => asJpeg(image.autoOrient(), 'full');
+  return pixelCount > MAX_UNQUEUED_PIXELS ? queueDecode(convert) : convert();
+}
+
 /** Writes an upright JPEG and its thumbnail to the paths that `pathOf(size)` gives. */
-export async function storeImage({file, mime}, pathOf) {
-  const bytes = await readFile(file);
-  const full = await decoding('image', async () =>
-    asJpeg(
-      await (mime.startsWith('image/hei') ? openHeic : open)(bytes),
-      'full',
-    ),
-  );
+export async function storeImage(upload, pathOf) {
+  const full = await decoding('image', () => convertImage(upload));
   await writeFile(pathOf('full'), full);
   await writeFile(pathOf('thumb'), await asJpeg(sharp(full), 'thumb'));
 }

@@ -19,6 +19,9 @@ function refusalFor(error, request) {
 export default plugin(async function errors(app) {
   app.setErrorHandler((error, request, reply) => {
     const refusal = refusalFor(error, request);
+    // Fastify would close the connection mid-upload, and the sender would see a
+    // network error instead of the 413. Left open, Node discards the rest of the body.
+    if (refusal.statusCode === 413) reply.removeHeader('connection');
     return reply
       .code(refusal.statusCode)
       .type('application/json')
