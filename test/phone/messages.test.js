@@ -16,10 +16,9 @@ let backend;
 let sessions;
 let push;
 
-// The app receives live events while a command runs.
-const runCommand = (...args) => act(() => backend.runCommand(...args));
-
 beforeAll(async () => {
+  // A real server's events arrive at any time, so act() can't wrap them.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   relay = await startPushRelay();
   backend = await startBackend({
     PUSH_GATEWAY: path.join(__dirname, '../fixtures/push/serverGateway.js'),
@@ -27,7 +26,7 @@ beforeAll(async () => {
   });
 });
 beforeEach(async () => {
-  sessions = await runCommand('createSessions');
+  sessions = await backend.runCommand('createSessions');
   push = createPushGateway(relay.url);
 });
 afterAll(async () => {
@@ -58,7 +57,7 @@ async function openEmptyThread() {
 test('an operator’s gateway delivers a banner that opens the thread', async () => {
   openApp(sessions.client);
   await waitForRegistration();
-  await runCommand('sendMessageToClient', 'How is the knee?');
+  await backend.runCommand('sendMessageToClient', 'How is the knee?');
 
   await pressButton(/Maya Chen sent you a message/);
   expect(await screen.findByText('How is the knee?')).toBeOnTheScreen();
@@ -70,7 +69,7 @@ test('the open thread gets no banner', async () => {
   openApp(sessions.client);
   await waitForRegistration();
   await openEmptyThread();
-  await runCommand('sendMessageToClient', 'How is the knee?');
+  await backend.runCommand('sendMessageToClient', 'How is the knee?');
 
   await waitFor(() => expect(onPush).toHaveBeenCalled());
   await screen.findByText('How is the knee?');
@@ -81,17 +80,17 @@ test('a programme banner opens Today from another screen', async () => {
   openApp(sessions.client);
   await waitForRegistration();
   await openEmptyThread();
-  await runCommand('publishProgramme');
+  await backend.runCommand('publishProgramme');
 
   await pressButton(/Your care team has updated your programme/);
   expect(await findButton(/Start workout/)).toBeOnTheScreen();
 });
 
 test('a pain banner opens the log', async () => {
-  const programme = await runCommand('publishProgramme');
+  const programme = await backend.runCommand('publishProgramme');
   openApp(sessions.pro);
   await waitForRegistration();
-  await runCommand('logWorkout', programme, {
+  await backend.runCommand('logWorkout', programme, {
     pain: 8,
     comment: 'Sharp on the stairs',
   });
@@ -102,7 +101,7 @@ test('a pain banner opens the log', async () => {
 
 test('a push that launched the app opens its screen', async () => {
   const {id: userId, threadId} = sessions.client.user;
-  await runCommand('sendMessageToClient', 'How is the knee?');
+  await backend.runCommand('sendMessageToClient', 'How is the knee?');
   push.onReceive = (handler) => {
     handler({userId, link: `messages/${threadId}`, opened: true});
     return () => {};
