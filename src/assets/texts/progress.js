@@ -13,7 +13,7 @@ export default {
   workouts_one: 'Workout',
   workouts_other: 'Workouts',
   empty: {
-    title: 'No progress to show yet',
+    title: 'No workouts to chart yet',
     client: 'Finish your first workout and your charts will start here.',
     pro: 'Charts start once a published programme has a workout due.',
   },
