@@ -5,7 +5,7 @@ import {findProgramme, listProgrammes} from '../programmes/queries.js';
 import {saveProgramme} from '../programmes/saving.js';
 
 /** The tables of what professionals write about a client, whose rows move as they are. */
-const WRITTEN_BY_PROS = ['measures'];
+const WRITTEN_BY_PROS = ['measures', 'notes'];
 
 const both = (...texts) => uniq(texts.filter(Boolean)).join('\n');
 

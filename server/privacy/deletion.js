@@ -37,6 +37,7 @@ const leaveCareTeam = (outer, proId, clientId) =>
 
 async function retirePro(services, pro) {
   const {db} = services;
+  if (pro.teamId) await leaveTeam(services, pro);
   for (const table of ['rules', 'invites'])
     await db.deleteFrom(table).where('proId', '=', pro.id).execute();
   const caseload = await db
@@ -47,7 +48,6 @@ async function retirePro(services, pro) {
     .execute();
   for (const {clientId} of caseload)
     await leaveCareTeam(services, pro.id, clientId);
-  if (pro.teamId) await leaveTeam(services, pro);
 }
 
 /** Closes the account at once. erasure.js removes its data when the time is up. */

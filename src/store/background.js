@@ -1,3 +1,4 @@
+import clients from './clients/background.js';
 import logs from './logs/background.js';
 import messages from './messages/background.js';
 import notifications from './notifications/background.js';
@@ -7,4 +8,4 @@ import notifications from './notifications/background.js';
  * `{slices, outbox, start, beforeSignOut, releaseDraftFiles}`, all optional. See
  * docs/app.md.
  */
-export default [logs, messages, notifications];
+export default [clients, logs, messages, notifications];

@@ -1,5 +1,6 @@
 import {DESK, expect, test} from '../support/browser.js';
 import {addProgramme, logOf} from '../support/records.js';
+import {listStoredKeys} from '../support/storedKeys.js';
 
 let pro;
 let client;
@@ -17,7 +18,9 @@ test('a draft survives a reload, and is saved with its date and author', async (
   const page = await open(pro, notesPath);
   const noteField = page.getByRole('textbox', {name: 'New note'});
   await noteField.fill('Swelling is down.');
-  await expect(page.getByText('Draft on this device')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(listStoredKeys))
+    .toContain(`draft/${pro.id}/note/${client.clientId}`);
   await page.reload();
   await page.getByRole('button', {name: 'Save note'}).click();
 

@@ -53,7 +53,6 @@ export default {
   },
 
   card: {
-    target: 'Target',
     targets: {
       higher: 'Target {{target}} or more',
       lower: 'Target {{target}} or less',

@@ -10,8 +10,8 @@ export default {
     label: 'New note',
     placeholder: 'Findings, treatment and plan',
     visibility: {
-      team: 'Seen by your teammates on this care team, never by {{name}}.',
-      private: 'Seen only by you, never by {{name}}.',
+      team: 'For teammates on this care team. {{name}} won’t see it.',
+      private: 'For you alone. {{name}} won’t see it.',
     },
     draft: 'Draft on this device',
     save: 'Save note',

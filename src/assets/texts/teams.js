@@ -6,7 +6,7 @@ export default {
   settings: {
     pro: 'Working together',
     client: 'Your care',
-    noTeam: 'Share clients and templates with colleagues',
+    noTeam: 'Share clients and templates',
     inviteCount_one: '1 invite',
     inviteCount_other: '{{count}} invites',
   },
@@ -52,7 +52,7 @@ export default {
     removeTitle: 'Remove {{name}}?',
     removeMessage:
       'They lose the team’s notes and shared templates, and keep their account and their own clients.',
-    removeFromCareTeams_one: 'Also remove them from the 1 client you share',
+    removeFromCareTeams_one: 'Also remove them from the client you share',
     removeFromCareTeams_other:
       'Also remove them from the {{count}} clients you share',
     removeFromCareTeamsHint: 'Otherwise they can still open those records.',
@@ -81,7 +81,7 @@ export default {
     owner:
       'Another member becomes the owner. You keep your clients and your own notes, and lose your teammates’ notes and shared templates.',
     lastMember:
-      'You’re its only member, so the team and its invites are deleted. You keep your clients and your own notes. Notes by former members can no longer be read by you.',
+      'You’re its only member, so the team and its invites are deleted. You keep your clients and your own notes, and lose any notes by former members.',
   },
 
   careTeam: {
@@ -121,7 +121,6 @@ export default {
   },
 
   handOver: {
-    section: 'Cover',
     many: 'Hand over clients',
     manyHint: 'For a holiday, or for good',
     chooseClients: 'Choose who to hand over',
@@ -139,7 +138,7 @@ export default {
     },
     copyRules: 'Copy my follow-up rules',
     copyRulesHint_one:
-      'Your teammate gets the 1 rule that applies, so its messages carry on.',
+      'Your teammate gets the rule that applies, so its messages carry on.',
     copyRulesHint_other:
       'Your teammate gets the {{count}} rules that apply, so their messages carry on.',
     done: '{{clients}} handed over to {{name}}',

@@ -46,6 +46,21 @@ function MarkerLines({y, markers}) {
   ));
 }
 
+function TargetLine({x, y, value}) {
+  const colors = useColors();
+  const [left, right] = x.range();
+  return (
+    <Line
+      {...getStrokeProps({tone: 'good', dashed: true}, colors)}
+      strokeWidth={1.5}
+      x1={left}
+      x2={right}
+      y1={y(value)}
+      y2={y(value)}
+    />
+  );
+}
+
 /** One path of round-capped stubs, since hundreds of Circles are slow on phones. */
 function Dots({x, y, points, seriesKey, color, diameter, opacity}) {
   const path = points
@@ -92,6 +107,7 @@ export default function Lines({
   layout,
   series,
   points,
+  target,
   valueTicks,
   selectedPoint,
 }) {
@@ -128,6 +144,7 @@ export default function Lines({
       }}
     >
       <GridLines belowChart values={valueTicks} />
+      {target !== null && <TargetLine belowChart value={target} />}
       <MarkerLines belowChart markers={layout.markerRows.flat()} />
       {series.map((line) => (
         <Dots

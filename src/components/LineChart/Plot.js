@@ -20,6 +20,7 @@ export default function Plot({
   layout,
   series,
   points,
+  target,
   valueTicks,
   formatValue,
   selectedIndex,
@@ -77,6 +78,7 @@ export default function Plot({
             layout={layout}
             series={series}
             points={points}
+            target={target}
             valueTicks={valueTicks}
             selectedPoint={points[selectedIndex]}
           />

@@ -19,6 +19,7 @@ import {usePlotLayout} from './usePlotLayout.js';
  * points   [{id, date, [key]: number or null}], oldest first; null breaks the line
  * markers  [{date, label, description, isMajor}]
  * min, max values that the axis must include
+ * target   a value drawn as a dashed horizontal line
  */
 export default function LineChart({
   label,
@@ -29,6 +30,7 @@ export default function LineChart({
   markers: allMarkers = [],
   min,
   max,
+  target = null,
   formatValue,
   formatDate,
   describePoint,
@@ -76,7 +78,8 @@ export default function LineChart({
         layout={layout}
         series={series}
         points={points}
-        valueTicks={getValueTicks(values, {min, max})}
+        target={target}
+        valueTicks={getValueTicks([...values, target], {min, max})}
         formatValue={formatValue}
         selectedIndex={selectedIndex}
         onSelectIndex={selectIndex}

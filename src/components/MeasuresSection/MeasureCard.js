@@ -11,15 +11,7 @@ export default function MeasureCard({measure, client, isEditable, chartProps}) {
   const {t} = useTranslation();
   const {formatValue, targetText} = useMeasureFormat(measure);
   const {name, preset, target, values} = measure;
-  const hasTarget = target !== null;
   const hasValues = values.length > 0;
-  const valueSeries = {key: 'value', label: t('measures.value.label')};
-  const targetSeries = {
-    key: 'target',
-    label: t('measures.card.target'),
-    tone: 'good',
-    dashed: true,
-  };
   // A 0–10 score is drawn on its full scale; other axes fit their values.
   const {min, max} = preset === 'ownActivity' ? MEASURE_PRESETS[preset] : {};
 
@@ -27,14 +19,15 @@ export default function MeasureCard({measure, client, isEditable, chartProps}) {
     <Card
       title={name}
       subtitle={targetText}
-      right={hasTarget && <TargetTag measure={measure} />}
+      right={target !== null && <TargetTag measure={measure} />}
     >
       {hasValues && <LatestValue measure={measure} />}
       <LineChart
         {...chartProps}
         label={name}
-        series={hasTarget ? [valueSeries, targetSeries] : [valueSeries]}
-        points={values.map((point) => ({...point, target}))}
+        series={[{key: 'value', label: t('measures.value.label')}]}
+        points={values}
+        target={target}
         min={min}
         max={max}
         formatValue={formatValue}

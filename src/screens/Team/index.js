@@ -13,10 +13,10 @@ import RenameButton from './partials/RenameButton.js';
 function TeamDetails({team}) {
   return (
     <>
+      {team.members.length > 1 && <HandOverSection team={team} />}
       <MemberList team={team} />
       {team.invites.length > 0 && <PendingInvites invites={team.invites} />}
       <InviteForm />
-      {team.members.length > 1 && <HandOverSection team={team} />}
       <LeaveButton team={team} />
     </>
   );

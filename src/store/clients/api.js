@@ -16,7 +16,7 @@ export const recordChange = (build, method, path = '') =>
       clientChangeTags(clientId),
   });
 
-const clientsApi = api.injectEndpoints({
+export const clientsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listClients: build.query({
       async queryFn(_arg, {dispatch}, _options, call) {

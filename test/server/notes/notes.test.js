@@ -94,6 +94,18 @@ test('a note written before joining a team stays private until it is shared', as
   assert.deepEqual(await listTexts(teammate, notesUrl), ['Early note']);
 });
 
+test('notes written under a second invite move to the client’s record', async () => {
+  const {client, notesUrl} = await createFixture();
+  const secondPro = await server.addPro();
+  const {clientId, code} = await secondPro.post('/invites', {
+    name: client.name,
+    email: client.email,
+  });
+  await secondPro.post(`/clients/${clientId}/notes`, {text: 'Referral read'});
+  await client.post('/me/invites/answer', {code, accept: true});
+  assert.deepEqual(await listTexts(secondPro, notesUrl), ['Referral read']);
+});
+
 test('a download contains a note only for those who can read it', async () => {
   const {author, client, notesUrl} = await createFixture();
   const externalPro = await addExternalPro(client);

@@ -8,7 +8,6 @@ import {
   Card,
   IconTile,
   ListRow,
-  Section,
   Sheet,
 } from '../../../components/index.js';
 import {useListClientsQuery} from '../../../store/clients/api.js';
@@ -53,7 +52,7 @@ export default function HandOverSection({team}) {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
-    <Section title={t('teams.handOver.section')}>
+    <>
       <Card list>
         <ListRow
           left={<IconTile icon={mdiAccountSwitchOutline} size={44} />}
@@ -63,6 +62,6 @@ export default function HandOverSection({team}) {
         />
       </Card>
       {isOpen && <HandOverSteps team={team} onClose={() => setOpen(false)} />}
-    </Section>
+    </>
   );
 }

@@ -1,0 +1,116 @@
+import {DESK, expect, test} from '../support/browser.js';
+import {pressDialogButton, selectMenuItem} from '../support/menuSteps.js';
+import {addTeam, addToCareTeam} from '../support/records.js';
+
+let maya;
+let jonas;
+let client;
+
+test.beforeEach(async ({server}) => {
+  maya = await server.addPro();
+  jonas = await server.addPro({name: 'Jonas Berg'});
+  client = await server.addClient(maya);
+});
+
+const countItems = async (pro, url) => (await pro.get(url)).items.length;
+
+const readStorage = async (page) =>
+  JSON.stringify(await page.context().storageState({indexedDB: true}));
+
+test('a team is created, and an invited colleague joins it', async ({open}) => {
+  const mayaPage = await open(maya, 'settings/team', {viewport: DESK});
+  await mayaPage.getByLabel('Team name').fill('Riverside Physio');
+  await mayaPage.getByRole('button', {name: 'Create team'}).click();
+  await mayaPage.getByLabel('Colleague’s email').fill(jonas.email);
+  await mayaPage.getByRole('button', {name: 'Send invite'}).click();
+  await expect(mayaPage.getByText('Invited · 1')).toBeVisible();
+
+  const jonasPage = await open(jonas, 'settings');
+  await jonasPage.getByRole('button', {name: /^Team.*1 invite/}).click();
+  await jonasPage.getByRole('button', {name: 'Join team'}).click();
+  await expect(jonasPage.getByText('Members · 2')).toBeVisible();
+  await expect(mayaPage.getByText('Members · 2')).toBeVisible();
+});
+
+test('removing a member also revokes their access to shared clients', async ({
+  open,
+}) => {
+  await addTeam(maya, jonas);
+  await addToCareTeam(maya, client, jonas);
+  const page = await open(maya, 'settings/team');
+  await page.getByRole('button', {name: 'Remove Jonas Berg'}).click();
+  await pressDialogButton(page, 'Remove');
+  await expect(page.getByText('Members · 1')).toBeVisible();
+  expect(await countItems(jonas, '/clients')).toBe(0);
+});
+
+test('a member leaves the team', async ({open}) => {
+  await addTeam(maya, jonas);
+  const page = await open(jonas, 'settings/team');
+  await page.getByRole('button', {name: 'Leave team'}).click();
+  await pressDialogButton(page, 'Leave team');
+  await expect(page.getByRole('button', {name: 'Create team'})).toBeVisible();
+});
+
+test('the client sees a teammate join their care team', async ({open}) => {
+  await addTeam(maya, jonas);
+  const clientPage = await open(client, 'settings/care-team');
+  const page = await open(maya, `clients/${client.clientId}`);
+  await selectMenuItem(page, 'Client options', 'Care team');
+  await page.getByRole('button', {name: 'Add Jonas Berg'}).click();
+  await expect(clientPage.getByText('Jonas Berg', {exact: true})).toBeVisible();
+});
+
+test('removal clears the record from the open screen and the offline cache', async ({
+  open,
+}) => {
+  await addTeam(maya, jonas);
+  await addToCareTeam(maya, client, jonas);
+  const recordPath = `clients/${client.clientId}`;
+  await maya.post(`/${recordPath}/notes`, {text: 'Swelling is down.'});
+  const page = await open(jonas, `${recordPath}/notes`, {viewport: DESK});
+  await expect.poll(() => readStorage(page)).toContain('Swelling is down.');
+
+  await maya.delete(`/${recordPath}/care-team/${jonas.id}`);
+  await expect(page.getByText('This isn’t available to you')).toBeVisible();
+  await expect.poll(() => readStorage(page)).not.toMatch(/Sam Rivera|Swelling/);
+});
+
+test('the last professional hands over instead of leaving', async ({open}) => {
+  await addTeam(maya, jonas);
+  const page = await open(maya, `clients/${client.clientId}/care-team`);
+  await expect(page.getByText('you can hand over but not leave')).toBeVisible();
+  await page.getByRole('button', {name: 'Hand over'}).click();
+  await pressDialogButton(page, 'Hand over');
+  await expect(page.getByText('No clients yet')).toBeVisible();
+  expect(await countItems(jonas, '/clients')).toBe(1);
+});
+
+test('many clients are handed over with their rules', async ({
+  open,
+  server,
+}) => {
+  await addTeam(maya, jonas);
+  await server.addClient(maya, {name: 'Noor Haddad'});
+  await maya.post('/rules', {
+    type: 'inactivity',
+    thresholdDays: 3,
+    clientIds: 'all',
+    messageTemplate: 'How are you?',
+  });
+  const page = await open(maya, 'settings/team');
+  await page.getByRole('button', {name: 'Hand over clients'}).click();
+  await page.getByRole('checkbox', {name: 'Noor Haddad'}).click();
+  await page.getByRole('checkbox', {name: 'Sam Rivera'}).click();
+  await pressDialogButton(page, 'Continue with 2 clients');
+  await expect(
+    page.getByRole('switch', {name: 'Copy my follow-up rules'}),
+  ).toBeChecked();
+  await pressDialogButton(page, 'Hand over');
+
+  await expect(
+    page.getByText('2 clients handed over to Jonas Berg'),
+  ).toBeVisible();
+  expect(await countItems(jonas, '/clients')).toBe(2);
+  expect(await countItems(jonas, '/rules')).toBe(1);
+});
