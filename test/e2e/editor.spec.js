@@ -174,3 +174,22 @@ test('an edit is undone and redone, by button and by keyboard', async ({
   await getButton(page, 'Redo').click();
   await expect(setsField).toHaveValue('4');
 });
+
+test('a workout beyond the first page is opened from the list of all', async ({
+  server,
+  open,
+}) => {
+  const workouts = Array.from({length: 9}, (_, index) => ({
+    name: `Session ${index + 1}`,
+    weekday: 1,
+    items: [],
+  }));
+  const {pro, programme} = await seedKneeRehab(server, {
+    workouts,
+    publish: false,
+  });
+  const page = await open(pro, getEditorPath(programme), {viewport: DESK});
+  await getButton(page, 'All 9 workouts').click();
+  await getButton(page, /^Session 9/).click();
+  await expect(getButton(page, 'Edit Session 9')).toBeInViewport();
+});

@@ -119,6 +119,8 @@ test('a touch drag outside the handle scrolls the page', async ({
   const {pro, programme} = await seedKneeRehab(server);
   const page = await open(pro, getEditorPath(programme), TOUCH_PHONE);
   await getItemRow(page, 'Wall squat').tap();
+  // Opening a row scrolls its fields into view; the drag must start after that.
+  await expect(getButton(page, 'Options for Wall squat')).toBeInViewport();
   await expect(getItemRow(page, 'Glute bridge')).not.toBeInViewport();
   await dragPointer(
     page,

@@ -9,7 +9,7 @@ import {
   SECOND_MONDAY,
   seedKneeRehab,
 } from '../support/editorSteps.js';
-import {logOf} from '../support/records.js';
+import {editOf, logOf} from '../support/records.js';
 
 async function seedSecondWeek(server) {
   const fixture = await seedKneeRehab(server);
@@ -91,4 +91,28 @@ test('three easy logs show “Ready to progress”', async ({server, open}) => {
   await expect(getItemRow(page, 'Glute bridge')).toContainText(
     'Last: 12, 12, 12 · pain 2',
   );
+});
+
+test('a progression starts in the first week that its workout is due', async ({
+  server,
+  open,
+}) => {
+  const {pro, programme, fetchLatest} = await seedKneeRehab(server);
+  const workouts = programme.workouts.map((workout) => ({
+    ...workout,
+    weekNumbers: [7, 8],
+  }));
+  await pro.put(
+    `/programmes/${programme.id}`,
+    editOf(programme, {}, {workouts}),
+  );
+  const page = await open(pro, getEditorPath(programme));
+  await getItemRow(page, 'Glute bridge').click();
+  await getButton(page, 'Progress over weeks').click();
+  await getButton(page, 'Fill the weeks').click();
+  await saveDraft(page, 3);
+  expect((await fetchLatest()).workouts[0].items[2]).toMatchObject({
+    targetReps: 12,
+    steps: [{fromWeek: 8, targetReps: 13}],
+  });
 });

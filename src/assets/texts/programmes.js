@@ -84,6 +84,9 @@ export default {
   workout: {
     one: 'Workout',
     all: 'Workouts',
+    showAll: 'All {{count}} workouts',
+    search: 'Search workouts',
+    noMatch: 'No workout matches',
     add: 'Add workout',
     usualName: 'Workout {{number}}',
     copyName: '{{name}} (copy)',
@@ -214,6 +217,8 @@ export default {
     heading_one: '1 change to {{name}}',
     heading_other: '{{count}} changes to {{name}}',
     newWorkout: 'New: {{name}}',
+    showMore_one: 'Show 1 more workout',
+    showMore_other: 'Show more ({{count}} workouts left)',
     theProgramme: 'the programme',
     added: 'Added',
     changed: 'Changed',

@@ -1,8 +1,11 @@
 import groupBy from 'lodash/groupBy.js';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useProgrammeWords} from '../../hooks/useProgrammeWords.js';
-import {Card, Column, Section} from '../index.js';
+import {Button, Card, Column, Section} from '../index.js';
 import ChangeRow from './ChangeRow.js';
+
+const SECTIONS_PER_PAGE = 12;
 
 const isNewWorkout = ({subject, type}) =>
   subject === 'workout' && type === 'added';
@@ -34,15 +37,26 @@ function ChangeSection({changes}) {
 
 /** What `changesBetween` found, in plain words, under each workout's name. */
 export default function ChangeList({changes}) {
-  const byWorkout = groupBy(
+  const {t} = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(SECTIONS_PER_PAGE);
+  const changesByWorkout = groupBy(
     changes,
     ({workout}) => workout?.key ?? 'programme',
   );
+  const sections = Object.entries(changesByWorkout);
+  const hiddenCount = sections.length - visibleCount;
   return (
     <Column gap="md">
-      {Object.entries(byWorkout).map(([key, ofWorkout]) => (
-        <ChangeSection key={key} changes={ofWorkout} />
+      {sections.slice(0, visibleCount).map(([key, workoutChanges]) => (
+        <ChangeSection key={key} changes={workoutChanges} />
       ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="outline"
+          title={t('programmes.changes.showMore', {count: hiddenCount})}
+          onPress={() => setVisibleCount(visibleCount + SECTIONS_PER_PAGE)}
+        />
+      )}
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import range from 'lodash/range.js';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {itemInWeek} from '../../../domain/doses.js';
-import {planOf} from '../../../domain/programmes/plan.js';
+import {isInWeek, planOf} from '../../../domain/programmes/plan.js';
 import {useProgrammeWords} from '../../hooks/useProgrammeWords.js';
 import ExerciseThumb from '../ExerciseThumb/index.js';
 import {Card, Column, ListRow, SelectField, Text} from '../index.js';
@@ -36,22 +36,25 @@ export default function PlanView({programme, exercises = []}) {
       />
       {groups.map((group) => (
         <Card list key={group.key} title={group.name} subtitle={whenOf(group)}>
-          {group.items.map((item) => (
-            <ListRow
-              key={item.key}
-              left={
-                <ExerciseThumb
-                  exercise={
-                    exercises.find(({id}) => id === item.exerciseId) ?? item
-                  }
-                />
-              }
-              title={item.name}
-              subtitle={words.dose(itemInWeek(item, week))}
-            >
-              {Boolean(item.notes) && <Text variant="small">{item.notes}</Text>}
-            </ListRow>
-          ))}
+          {isInWeek(group, week) &&
+            group.items.map((item) => (
+              <ListRow
+                key={item.key}
+                left={
+                  <ExerciseThumb
+                    exercise={
+                      exercises.find(({id}) => id === item.exerciseId) ?? item
+                    }
+                  />
+                }
+                title={item.name}
+                subtitle={words.dose(itemInWeek(item, week))}
+              >
+                {Boolean(item.notes) && (
+                  <Text variant="small">{item.notes}</Text>
+                )}
+              </ListRow>
+            ))}
         </Card>
       ))}
     </Column>

@@ -8,6 +8,7 @@ import DetailsFields from './DetailsFields.js';
 import ProgressionSheet from './item/ProgressionSheet.js';
 import ExercisePicker from './library/ExercisePicker.js';
 import WorkoutFields from './workout/WorkoutFields.js';
+import WorkoutListSheet from './workout/WorkoutListSheet.js';
 
 /** Whichever sheet is open over the editor. */
 export default function Sheets({sheet, work, place}) {
@@ -39,6 +40,8 @@ export default function Sheets({sheet, work, place}) {
           <WorkoutFields group={group} place={place} />
         </Sheet>
       );
+    case 'workoutList':
+      return <WorkoutListSheet groups={work.plan.groups} />;
     case 'exercises':
       return <ExercisePicker group={group} />;
     case 'progression':

@@ -10,8 +10,17 @@ export const useEditor = () => useContext(EditorContext);
 export const problemAt = (place, field) =>
   place?.field === field ? place.message : undefined;
 
-/** The week that a place shows, among those that can be changed. */
-export function useWeekAt(place) {
+/** The first editable week in which a workout with `weekNumbers` is due. */
+export function useFirstWeek(weekNumbers) {
   const {thisWeek, weeks} = useEditor();
-  return clamp(place?.week ?? thisWeek, thisWeek, weeks);
+  return (
+    weekNumbers.find((week) => week >= thisWeek && week <= weeks) ?? thisWeek
+  );
+}
+
+/** `place.week`, clamped to the editable weeks of a workout with `weekNumbers`. */
+export function useSelectedWeek(place, weekNumbers) {
+  const {weeks} = useEditor();
+  const firstWeek = useFirstWeek(weekNumbers);
+  return clamp(place?.week ?? firstWeek, firstWeek, weeks);
 }

@@ -6,7 +6,7 @@ import {setTargets} from '../../../../../domain/programmes/weekly.js';
 import {sizes, space} from '../../../../assets/styles/index.js';
 import {Row} from '../../../../components/index.js';
 import {useWide} from '../../../../hooks/index.js';
-import {problemAt, useEditor} from '../context.js';
+import {problemAt, useEditor, useFirstWeek} from '../context.js';
 import {useReveal} from '../Scroller.js';
 import DoseTags from './DoseTags.js';
 import ItemDetails from './ItemDetails.js';
@@ -26,7 +26,8 @@ const amountFields = (dose) =>
 /** One item's dose in one week. Changes reach later weeks too, unless told not to. */
 export default function DoseEditor({group, item, place, week, children}) {
   const wide = useWide();
-  const {editItem, publishedPlan, thisWeek} = useEditor();
+  const {editItem, publishedPlan} = useEditor();
+  const firstWeek = useFirstWeek(group.weekNumbers);
   const ref = useReveal(place);
   const [only, setOnly] = useState(false);
   const [isUnfolded, setIsUnfolded] = useState(false);
@@ -38,7 +39,7 @@ export default function DoseEditor({group, item, place, week, children}) {
     ({exerciseId}) => exerciseId === item.exerciseId,
   );
   // An unpublished item has no past weeks to preserve, so its first dose applies from week 1.
-  const isFirstDose = !isPublished && !only && week === thisWeek;
+  const isFirstDose = !isPublished && !only && week === firstWeek;
   const scope = {week: isFirstDose ? 1 : week, only};
 
   const editing = (apply) => (fields, isTyping) =>
@@ -97,7 +98,13 @@ export default function DoseEditor({group, item, place, week, children}) {
       {!wide && tags}
       {children}
       <Row gap="xs" style={styles.foot}>
-        <WeekScope place={place} week={week} only={only} onOnly={setOnly}>
+        <WeekScope
+          place={place}
+          firstWeek={firstWeek}
+          week={week}
+          only={only}
+          onOnly={setOnly}
+        >
           {wide && tags}
         </WeekScope>
         <ItemMenu group={group} item={item} />
@@ -114,6 +121,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
     rowGap: space.sm,
   },
-  stepper: {flexGrow: 1, flexBasis: 102},
+  stepper: {flexGrow: 1, flexBasis: 0},
   foot: {marginHorizontal: -space.md, marginTop: space.xs},
 });

@@ -20,7 +20,7 @@ import {
   Stepper,
 } from '../../../../components/index.js';
 import {useForm, useFormat} from '../../../../hooks/index.js';
-import {useEditor} from '../context.js';
+import {useEditor, useFirstWeek} from '../context.js';
 import ProgressionPreview from './ProgressionPreview.js';
 import {steppingOf} from './TargetStepper.js';
 
@@ -51,10 +51,11 @@ function suggestion(item, span, chosenField) {
 export default function ProgressionSheet({group, itemKey, week: fromWeek}) {
   const {t} = useTranslation();
   const {units} = useFormat();
-  const {thisWeek, weeks, editItem, closeSheet} = useEditor();
+  const {weeks, editItem, closeSheet} = useEditor();
+  const firstWeek = useFirstWeek(group.weekNumbers);
   const [chosen, setChosen] = useState({itemKey});
   const item = withKey(group.items, chosen.itemKey) ?? group.items[0];
-  const span = {week: fromWeek ?? thisWeek, weeks, units};
+  const span = {week: fromWeek ?? firstWeek, weeks, units};
   const values = suggestion(item, span, chosen.field);
   const schema = progressionSchema(item, values.field, span);
   const form = useForm({

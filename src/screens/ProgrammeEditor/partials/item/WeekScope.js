@@ -8,16 +8,17 @@ import {useEditor} from '../context.js';
 /** Which week's dose is shown, and whether a change reaches the weeks after it. */
 export default function WeekScope({
   place: {groupKey, itemKey},
+  firstWeek,
   week,
   only,
   onOnly,
   children,
 }) {
   const {t} = useTranslation();
-  const {thisWeek, weeks, goTo} = useEditor();
+  const {weeks, goTo} = useEditor();
   const turnTo = (other) => ({
     tone: 'accent',
-    disabled: other < thisWeek || other > weeks,
+    disabled: other < firstWeek || other > weeks,
     onPress: () => goTo({groupKey, itemKey, week: other}),
   });
 

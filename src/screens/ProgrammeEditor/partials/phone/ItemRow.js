@@ -5,18 +5,25 @@ import {itemInWeek} from '../../../../../domain/doses.js';
 import {makeStyles} from '../../../../assets/styles/index.js';
 import ExerciseThumb from '../../../../components/ExerciseThumb/index.js';
 import {Icon, Row, Text, Touchable} from '../../../../components/index.js';
-import {useEditor, useWeekAt} from '../context.js';
+import {useEditor, useSelectedWeek} from '../context.js';
 import DoseEditor from '../item/DoseEditor.js';
 import DragHandle from '../item/DragHandle.js';
 import LastLogged from '../item/LastLogged.js';
 import {useDoseText} from '../item/useDoseText.js';
 
 /** `open` is {group, place} for the row that shows its fields, and false for the others. */
-export default memo(function ItemRow({groupKey, item, index, last, open}) {
+export default memo(function ItemRow({
+  groupKey,
+  weekNumbers,
+  item,
+  index,
+  last,
+  open,
+}) {
   const styles = useStyles();
   const doseText = useDoseText();
   const {exercises, goTo} = useEditor();
-  const week = useWeekAt(open.place);
+  const week = useSelectedWeek(open.place, weekNumbers);
 
   return (
     <View style={styles.item}>

@@ -16,6 +16,7 @@ export default function ItemsCard({group, place}) {
           renderItem={({item, index}) => (
             <ItemRow
               groupKey={group.key}
+              weekNumbers={group.weekNumbers}
               item={item}
               index={index}
               last={lastLoggedOf(item, group, client.lastLogged)}

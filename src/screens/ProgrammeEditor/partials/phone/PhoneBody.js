@@ -16,7 +16,7 @@ export default function PhoneBody({work, group, place, children}) {
   return (
     <Scroller>
       {children}
-      <WorkoutTabs plan={work.plan} openKey={group?.key} />
+      <WorkoutTabs plan={work.plan} selectedGroup={group} />
       {group ? (
         <>
           <DaysCard group={group} place={here} asksName={isNew} />

@@ -5,6 +5,8 @@ import {StyleSheet} from 'react-native';
 import {space} from '../../../../assets/styles/index.js';
 import {Chip, Row} from '../../../../components/index.js';
 import {useEditor} from '../context.js';
+import AllWorkoutsChip from '../workout/AllWorkoutsChip.js';
+import {getGroupPage, GROUPS_PER_PAGE} from '../workout/paging.js';
 import {useWorkouts} from '../workout/useWorkouts.js';
 
 const Tab = memo(function Tab({groupKey, ...chip}) {
@@ -12,7 +14,7 @@ const Tab = memo(function Tab({groupKey, ...chip}) {
   return <Chip {...chip} onPress={() => goTo({groupKey})} />;
 });
 
-export default function WorkoutTabs({plan, openKey}) {
+export default function WorkoutTabs({plan, selectedGroup}) {
   const {t} = useTranslation();
   const workouts = useWorkouts();
   return (
@@ -23,14 +25,17 @@ export default function WorkoutTabs({plan, openKey}) {
       aria-label={t('programmes.workout.all')}
       style={styles.tabs}
     >
-      {plan.groups.map(({key, name}) => (
+      {getGroupPage(plan.groups, selectedGroup).map(({key, name}) => (
         <Tab
           key={key}
           groupKey={key}
           title={name.trim() || t('programmes.workout.one')}
-          selected={key === openKey}
+          selected={key === selectedGroup.key}
         />
       ))}
+      {plan.groups.length > GROUPS_PER_PAGE && (
+        <AllWorkoutsChip count={plan.groups.length} />
+      )}
       <Chip
         icon={mdiPlus}
         tone="link"

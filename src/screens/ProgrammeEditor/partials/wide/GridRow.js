@@ -7,7 +7,7 @@ import {isInWeek} from '../../../../../domain/programmes/plan.js';
 import {targetsIn} from '../../../../../domain/programmes/weekly.js';
 import {makeStyles} from '../../../../assets/styles/index.js';
 import {Text, Touchable} from '../../../../components/index.js';
-import {useEditor, useWeekAt} from '../context.js';
+import {useEditor, useSelectedWeek} from '../context.js';
 import DoseEditor from '../item/DoseEditor.js';
 import DragHandle from '../item/DragHandle.js';
 import LastLogged from '../item/LastLogged.js';
@@ -66,7 +66,7 @@ export default memo(function GridRow({
 }) {
   const styles = useStyles();
   const {goTo} = useEditor();
-  const openWeek = useWeekAt(open.place);
+  const openWeek = useSelectedWeek(open.place, weekNumbers);
   const toggle = (isOpen, week) =>
     goTo(
       isOpen

@@ -7,19 +7,20 @@ import {originsOf} from '../../../../../domain/programmes/plan.js';
 import {lastLoggedOf} from '../../../../../domain/programmes/readiness.js';
 import {weeksFrom} from '../../../../../domain/programmes/weekly.js';
 import {Button} from '../../../../components/index.js';
-import {useEditor} from '../context.js';
+import {useEditor, useFirstWeek} from '../context.js';
 import AddExercises from '../workout/AddExercises.js';
 import ItemList from '../workout/ItemList.js';
 import GridHead from './GridHead.js';
 import GridRow from './GridRow.js';
 import WeekPager from './WeekPager.js';
 
-/** The weeks in view: from last week on at first, and always reaching a newly opened one. */
-function useShownWeeks(columns, openWeek) {
-  const {thisWeek, weeks} = useEditor();
+/** The visible weeks. They start one before the first editable week, and move to include a new `openWeek`. */
+function useShownWeeks(weekNumbers, columns, openWeek) {
+  const {weeks} = useEditor();
+  const firstEditableWeek = useFirstWeek(weekNumbers);
   const [view, setView] = useState({first: null, openWeek: undefined});
   const first = clamp(
-    view.first ?? thisWeek - 1,
+    view.first ?? firstEditableWeek - 1,
     1,
     Math.max(1, weeks - columns + 1),
   );
@@ -36,7 +37,11 @@ function useShownWeeks(columns, openWeek) {
 export default function WeekGrid({group, publishedItems, place, columns}) {
   const {t} = useTranslation();
   const {client, weeks, openSheet} = useEditor();
-  const [shownWeeks, turn] = useShownWeeks(columns, place?.week);
+  const [shownWeeks, turn] = useShownWeeks(
+    group.weekNumbers,
+    columns,
+    place?.week,
+  );
   const origins = publishedItems && originsOf(group.items, publishedItems);
   const {key: groupKey, weekNumbers} = group;
 

@@ -4,9 +4,11 @@ import {useWindowDimensions, View} from 'react-native';
 import {roomIn} from '../../../../../domain/programmes/editing.js';
 import {withKey} from '../../../../../domain/programmes/plan.js';
 import {makeStyles} from '../../../../assets/styles/index.js';
-import {Icon, Text, Touchable} from '../../../../components/index.js';
+import {Icon, Row, Text, Touchable} from '../../../../components/index.js';
 import LibraryPanel from '../library/LibraryPanel.js';
 import Scroller from '../Scroller.js';
+import AllWorkoutsChip from '../workout/AllWorkoutsChip.js';
+import {getGroupPage, GROUPS_PER_PAGE} from '../workout/paging.js';
 import {useWorkouts} from '../workout/useWorkouts.js';
 import {ROOMY, weeksThatFit} from './layout.js';
 import WorkoutCard from './WorkoutCard.js';
@@ -31,7 +33,12 @@ export default function WideBody({
     <View style={styles.body}>
       <Scroller>
         {children}
-        {plan.groups.map((shown, index) => (
+        {plan.groups.length > GROUPS_PER_PAGE && (
+          <Row>
+            <AllWorkoutsChip count={plan.groups.length} />
+          </Row>
+        )}
+        {getGroupPage(plan.groups, group).map((shown, index) => (
           <WorkoutCard
             key={shown.key}
             group={shown}
