@@ -1,6 +1,8 @@
 import {DESK, expect, test} from '../support/browser.js';
 import {pressDialogButton, selectMenuItem} from '../support/menuSteps.js';
 import {addTeam, addToCareTeam} from '../support/records.js';
+import {uniqueEmail} from '../support/server.js';
+import {signUpAsPro} from '../support/signInSteps.js';
 
 let maya;
 let jonas;
@@ -30,6 +32,18 @@ test('a team is created, and an invited colleague joins it', async ({open}) => {
   await jonasPage.getByRole('button', {name: 'Join team'}).click();
   await expect(jonasPage.getByText('Members · 2')).toBeVisible();
   await expect(mayaPage.getByText('Members · 2')).toBeVisible();
+});
+
+test('the invite link leads a new colleague through sign-up to the invite', async ({
+  open,
+  server,
+}) => {
+  const email = uniqueEmail();
+  await addTeam(maya);
+  await maya.post('/team/invites', {email});
+  const page = await open(null, 'settings/team');
+  await signUpAsPro(page, server.inbox, {name: 'Lena Fox', email});
+  await expect(page.getByText('Join Riverside Physio?')).toBeVisible();
 });
 
 test('removing a member also revokes their access to shared clients', async ({
