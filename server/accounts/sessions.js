@@ -120,6 +120,7 @@ export async function answerSignIn(
 
   const token = await startSession(services, userId, deviceName);
   const user = await authenticate(services, token);
+  reply.log.info({userId}, 'Session started');
   if (session !== 'cookie') return {token, user};
 
   const {request} = reply;

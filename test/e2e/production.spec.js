@@ -8,9 +8,14 @@ import {
   fillField,
   inviteClient,
   joinAsClient,
-  openTab,
   signUpAsPro,
 } from '../support/signInSteps.js';
+import {
+  openTab,
+  startWorkout,
+  submitFeedback,
+  waitForServiceWorker,
+} from '../support/workoutSteps.js';
 
 // Playwright's ignoreHTTPSErrors does not cover a service worker's script.
 const chromium = launchOptions();
@@ -69,13 +74,11 @@ async function publishProgramme(page, weekday) {
 }
 
 async function logWorkout(page) {
-  await clickButton(page, /Start workout/);
+  await startWorkout(page);
   await expectDemoPhoto(page);
   await clickButton(page, 'All sets done');
-  await page.getByRole('radio', {name: 'Effort 5'}).click();
-  await page.getByRole('radio', {name: 'Pain 2'}).click();
   const upload = page.waitForResponse('**/logs');
-  await clickButton(page, 'Finish workout');
+  await submitFeedback(page);
   expect((await upload).status()).toBe(201);
 }
 
@@ -116,7 +119,7 @@ test('the core job runs on the production server, over TLS and SMTP', async ({
   await joinAsClient(clientPage, inbox, invite);
 
   // From here the service worker serves the client's app, under the same CSP.
-  await clientPage.evaluate(() => navigator.serviceWorker.ready);
+  await waitForServiceWorker(clientPage);
   expect((await clientPage.reload()).fromServiceWorker()).toBe(true);
 
   await createExercise(proPage);

@@ -1,5 +1,6 @@
 // Browser test steps for the sign-in screens.
 import {expect} from '@playwright/test';
+import {openTab} from './workoutSteps.js';
 
 export const clickButton = (scope, name) =>
   scope.getByRole('button', {name}).click();
@@ -57,8 +58,6 @@ export async function inviteClient(page, {name, email}) {
   const displayedCode = await page.getByLabel(/^Invite code \w /).innerText();
   return {code: displayedCode.replace(/\s/g, ''), email};
 }
-
-export const openTab = (page, name) => page.getByRole('tab', {name}).click();
 
 export async function signOut(page) {
   await openTab(page, 'Settings');

@@ -21,8 +21,8 @@ export default {
     sent: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
     label: '6-digit code',
     resend: 'Send a new code',
-    resendIn_one: 'Send a new code in 1 second',
-    resendIn_other: 'Send a new code in {{count}} seconds',
+    resendIn_one: 'You can ask for a new code in 1 second',
+    resendIn_other: 'You can ask for a new code in {{count}} seconds',
     resent: 'A new code is on its way',
     missing:
       'No email? Look in your junk folder, or go back and check the address.',
@@ -104,6 +104,7 @@ export default {
   profile: {
     title: 'Your profile',
     joined: 'Joined {{date}}',
+    addPhone: 'Add your clinic’s phone number',
     addClinic: 'Add your clinic and its phone number',
     name: 'Your name',
     nameHint: {

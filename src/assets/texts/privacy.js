@@ -102,11 +102,11 @@ export default {
       },
       erased: {
         title: 'Your data is erased on {{date}}',
-        text: 'Your account, library, templates, rules and notes go, with the text and photos of your messages. This can’t be undone.',
+        text: 'Your account, library, templates, rules and private notes go, with the text and photos of your messages. This can’t be undone.',
       },
       kept: {
-        title: 'What your clients keep',
-        text: 'Their programmes and logs, and the exercises in them, without your name.',
+        title: 'What stays, without your name',
+        text: 'Clients keep their programmes and logs, and the exercises in them. A team keeps the notes that you wrote in it.',
       },
     },
   },

@@ -1,8 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {timeBetween} from '../../../domain/dates.js';
+import {sizes} from '../../assets/styles/index.js';
 import {useDevice, useToast} from '../../hooks/index.js';
-import {Button} from '../index.js';
+import {Button, Text} from '../index.js';
 
 const WAIT_SECONDS = 30;
 
@@ -26,17 +28,26 @@ export default function ResendButton({sentAt, onResend}) {
     toast(t('accounts.code.resent'));
   }
 
+  // Plain text, because a disabled button's label has too little contrast to read.
+  if (seconds > 0) {
+    return (
+      <View style={styles.countdown}>
+        <Text variant="small" tone="muted" align="center">
+          {t('accounts.code.resendIn', {count: seconds})}
+        </Text>
+      </View>
+    );
+  }
   return (
     <Button
       variant="clear"
       small
-      disabled={seconds > 0}
-      title={
-        seconds > 0
-          ? t('accounts.code.resendIn', {count: seconds})
-          : t('accounts.code.resend')
-      }
+      title={t('accounts.code.resend')}
       onPress={resend}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: {minHeight: sizes.target, justifyContent: 'center'},
+});

@@ -1,3 +1,4 @@
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {CODE} from '../../../domain/accounts/rules.js';
 import {codeSchema, digitsOf} from '../../../domain/accounts/schema.js';
@@ -18,9 +19,17 @@ export const useCodeForm = (onCode) =>
 /** Takes an emailed code for a `useCodeForm`, and sends it as soon as it is whole. */
 export default function EmailCode({form, submitTitle, sentAt, onResend}) {
   const {t} = useTranslation();
+  const displayedCode = useWatch({control: form.control, name: 'code'});
 
-  function change(typed) {
-    const digits = digitsOf(typed);
+  function handleChange(text) {
+    // Text typed or pasted after a rejected code replaces that code.
+    const isAppendedToRejectedCode =
+      displayedCode.length === CODE.digits &&
+      form.getFieldState('code').invalid &&
+      text.startsWith(displayedCode);
+    const digits = digitsOf(
+      isAppendedToRejectedCode ? text.slice(CODE.digits) : text,
+    );
     form.setValue('code', digits.slice(0, CODE.digits));
     if (digits.length === CODE.digits) form.submit();
     else form.clearErrors();
@@ -39,7 +48,7 @@ export default function EmailCode({form, submitTitle, sentAt, onResend}) {
         label={t('accounts.code.label')}
         inputMode="numeric"
         autoComplete="one-time-code"
-        onChange={change}
+        onChange={handleChange}
       />
       <FormError form={form} />
       <Button

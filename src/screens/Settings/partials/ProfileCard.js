@@ -3,14 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {Avatar, Card, ListRow, Text} from '../../../components/index.js';
 import {useFormat} from '../../../hooks/index.js';
 
+function formatClinic({clinicName, clinicPhone}, t) {
+  if (!clinicName) return clinicPhone || t('accounts.profile.addClinic');
+  return `${clinicName}\n${clinicPhone || t('accounts.profile.addPhone')}`;
+}
+
 export default function ProfileCard({user}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const format = useFormat();
-  const clinic = [user.clinicName, user.clinicPhone].filter(Boolean);
   const subtitle =
     user.role === 'pro'
-      ? clinic.join('\n') || t('accounts.profile.addClinic')
+      ? formatClinic(user, t)
       : t('accounts.profile.joined', {
           date: format.date(user.createdAt, 'full'),
         });
