@@ -119,6 +119,20 @@ test('the next phase is published on its start date', async ({
   expect((await fetchLatest()).status).toBe('archived');
 });
 
+test('“Plan next” on an ending programme starts the day after it, at its final doses', async ({
+  server,
+  open,
+}) => {
+  const {pro, client} = await seedKneeRehab(server, {weeks: 2});
+  server.clock.moveTo('2027-03-12T09:00:00Z');
+  const page = await open(pro, `clients/${client.clientId}`);
+  await getButton(page, 'Plan next').click();
+  await expect(page.getByLabel('Start date')).toHaveValue('2027-03-15');
+  await expect(getItemRow(page, 'Step-up')).toContainText(
+    '3 × 10 · 6 kg · right side',
+  );
+});
+
 test('history leads to a comparison of any two versions', async ({
   server,
   open,

@@ -1,14 +1,11 @@
 // Fixtures, locators and steps shared by the programme browser tests.
 import {expect} from './browser.js';
 import {addExercise, addProgramme} from './records.js';
-import {getButton} from './workoutSteps.js';
+import {getButton, getField} from './workoutSteps.js';
 
-export {getButton};
+export {getButton, getField};
 
 export const SECOND_MONDAY = '2027-03-08';
-
-export const getField = (scope, name) =>
-  scope.getByRole('textbox', {name, exact: true});
 
 export const getCheckbox = (scope, name) => scope.getByRole('checkbox', {name});
 

@@ -13,14 +13,26 @@ function useRemedies(clientId) {
   const [listProgrammes] = programmesApi.useLazyListProgrammesQuery();
   const write = () => navigate('ClientMessages');
 
-  const edit = (wanted) => async () => {
+  async function findProgrammeId(status) {
     const programmes = await listProgrammes(clientId, true).unwrap();
-    const programme = programmes.find(({status}) => status === wanted);
-    navigate('ProgrammeEditor', {
-      clientId,
-      programmeId: programme?.id ?? 'new',
-    });
+    return programmes.find((programme) => programme.status === status)?.id;
+  }
+
+  const openEditor = (status) => async () => {
+    const programmeId = (await findProgrammeId(status)) ?? 'new';
+    navigate('ProgrammeEditor', {clientId, programmeId});
   };
+
+  async function openNextPhase() {
+    const draftId = await findProgrammeId('draft');
+    const params = draftId
+      ? {programmeId: draftId}
+      : {
+          programmeId: 'new',
+          continuationOf: await findProgrammeId('published'),
+        };
+    navigate('ProgrammeEditor', {clientId, ...params});
+  }
 
   return {
     pain_flag: ({logId}) => navigate('LogDetail', {logId}),
@@ -28,10 +40,10 @@ function useRemedies(clientId) {
     unanswered: write,
     check_ins_unanswered: write,
     missed_days: write,
-    dose_rising: edit('published'),
-    pain_rising: edit('published'),
-    programme_ending: edit('draft'),
-    no_programme: edit('draft'),
+    dose_rising: openEditor('published'),
+    pain_rising: openEditor('published'),
+    programme_ending: openNextPhase,
+    no_programme: openEditor('draft'),
   };
 }
 

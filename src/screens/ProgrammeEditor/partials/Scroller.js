@@ -10,6 +10,13 @@ const TOP_MARGIN = 120;
 
 const ScrollContext = createContext(null);
 
+const measureView = (view) =>
+  new Promise((resolve) =>
+    view.measureInWindow((_x, y, _width, height) =>
+      resolve({height, bottom: y + height}),
+    ),
+  );
+
 /**
  * A ref for a view that scrolls to the top when `place.reveal` is set, and
  * only as far as needed to be fully visible when `place.scrollIntoView` is.
@@ -40,15 +47,17 @@ export default function Scroller({children}) {
       );
     return {
       scrollToTopOf: (view) => scrollViewTo(view, TOP_MARGIN, false),
-      scrollIntoView(view) {
-        const viewport = viewportRef.current.getBoundingClientRect();
-        const {bottom, height} = view.getBoundingClientRect();
-        if (bottom <= viewport.bottom) return;
-        scrollViewTo(
-          view,
-          Math.max(TOP_MARGIN, viewport.height - height - space.xl),
-          !isReducedMotion,
+      async scrollIntoView(view) {
+        const [viewport, target] = await Promise.all([
+          measureView(viewportRef.current),
+          measureView(view),
+        ]);
+        if (target.bottom <= viewport.bottom || !contentRef.current) return;
+        const viewportY = Math.max(
+          TOP_MARGIN,
+          viewport.height - target.height - space.xl,
         );
+        scrollViewTo(view, viewportY, !isReducedMotion);
       },
     };
   }, [isReducedMotion]);

@@ -71,6 +71,13 @@ export default function Review({work, onClose}) {
 
   const {message: messageProblem, ...problems} = failure ?? {};
   const [problem] = Object.values(problems);
+  const changeList = (
+    <Changes
+      before={work.publishedPlan}
+      after={plan}
+      fromWeek={work.thisWeek}
+    />
+  );
 
   return (
     <Screen
@@ -94,11 +101,7 @@ export default function Review({work, onClose}) {
       {problem && <Notice tone="bad" role="alert" message={problem} />}
       {hasNews ? (
         <>
-          <Changes
-            before={work.publishedPlan}
-            after={plan}
-            fromWeek={work.thisWeek}
-          />
+          {isLive && changeList}
           {canWait && (
             <Card>
               <SwitchRow
@@ -109,6 +112,8 @@ export default function Review({work, onClose}) {
             </Card>
           )}
           <Effect work={work} waits={waits} replaces={replaces} />
+          {/* A first publication lists every exercise, which would push Effect off screen. */}
+          {!isLive && changeList}
           <MessageCard
             label={t(
               `programmes.review.${work.published ? 'tell' : 'tellFirst'}`,

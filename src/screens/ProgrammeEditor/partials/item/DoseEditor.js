@@ -83,7 +83,7 @@ export default function DoseEditor({group, item, place, week, children}) {
             dose={dose}
             error={problemAt(place, field)}
             onChange={setDose}
-            style={styles.stepper}
+            style={[styles.stepper, wide && styles.wideStepper]}
           />
         ))}
       </View>
@@ -122,5 +122,6 @@ const styles = StyleSheet.create({
     rowGap: space.sm,
   },
   stepper: {flexGrow: 1, flexBasis: 0},
+  wideStepper: {maxWidth: 200},
   foot: {marginHorizontal: -space.md, marginTop: space.xs},
 });
