@@ -120,7 +120,6 @@ export default {
     details: 'Edit details',
     stage: 'Change stage',
     careTeam: 'Care team',
-    clinicLog: 'Log a workout done in the clinic',
     pause: 'Pause',
     access: 'Access history',
     detach: 'The wrong person joined',

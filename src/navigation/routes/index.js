@@ -6,7 +6,6 @@ import history from './history.js';
 import imports from './imports.js';
 import invites from './invites.js';
 import logs from './logs.js';
-import measures from './measures.js';
 import messages from './messages.js';
 import privacy from './privacy.js';
 import programmes from './programmes.js';
@@ -25,7 +24,6 @@ export default [
   imports,
   invites,
   logs,
-  measures,
   messages,
   privacy,
   programmes,

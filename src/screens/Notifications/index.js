@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/index.js';
-import NotificationSettings from '../../components/NotificationSettings/index.js';
+import NotificationSettings from './partials/NotificationSettings.js';
 
 export default function Notifications() {
   const {t} = useTranslation();

@@ -11,7 +11,7 @@ import {
   Skeleton,
   Text,
 } from '../../components/index.js';
-import InviteConsent from '../../components/InviteConsent/index.js';
+import InviteConsent from './partials/InviteConsent.js';
 import NotificationPermissionBanner from '../../components/NotificationPermissionBanner/index.js';
 import WeekStrip from '../../components/WeekStrip/index.js';
 import RefusedWork from '../../components/workout/RefusedWork.js';

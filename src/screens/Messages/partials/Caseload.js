@@ -1,7 +1,7 @@
 import {mdiAccountClockOutline} from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AwayNoticeForm from '../../../components/AwayNoticeForm/index.js';
+import AwayNoticeForm from './AwayNoticeForm.js';
 import {
   Button,
   Notice,

@@ -1,10 +1,10 @@
 import {mdiFlag} from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {isHighPain} from '../../../domain/pain.js';
-import {statusOfLog} from '../../../domain/today/days.js';
-import {useFormat} from '../../hooks/index.js';
-import {ListRow, Tag} from '../index.js';
+import {isHighPain} from '../../../../../domain/pain.js';
+import {statusOfLog} from '../../../../../domain/today/days.js';
+import {useFormat} from '../../../../hooks/index.js';
+import {ListRow, Tag} from '../../../../components/index.js';
 
 export default function LogRow({log, tz}) {
   const {t} = useTranslation();

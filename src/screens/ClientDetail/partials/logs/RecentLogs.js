@@ -2,17 +2,23 @@ import {mdiClipboardCheckOutline, mdiPlus} from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
 import uniqBy from 'lodash/uniqBy.js';
 import {useTranslation} from 'react-i18next';
-import {useOutbox} from '../../hooks/index.js';
-import {usePlan} from '../../hooks/usePlan.js';
-import {useListLogsInfiniteQuery} from '../../store/logs/api.js';
+import {useOutbox} from '../../../../hooks/index.js';
+import {usePlan} from '../../../../hooks/usePlan.js';
+import {useListLogsInfiniteQuery} from '../../../../store/logs/api.js';
 import {
   aboutClient,
   LOG_KINDS,
   unsentOf,
   withCorrections,
-} from '../../store/logs/unsent.js';
-import {Button, Card, EmptyState, QueryState, Section} from '../index.js';
-import RefusedWork from '../workout/RefusedWork.js';
+} from '../../../../store/logs/unsent.js';
+import {
+  Button,
+  Card,
+  EmptyState,
+  QueryState,
+  Section,
+} from '../../../../components/index.js';
+import RefusedWork from '../../../../components/workout/RefusedWork.js';
 import LogRow from './LogRow.js';
 
 /** A client's logs on their record, and the way to add one in the clinic. */

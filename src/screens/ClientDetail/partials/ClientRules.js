@@ -1,12 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useFormat, useToast, useUser} from '../../hooks/index.js';
-import {useRuleWords} from '../../hooks/useRuleWords.js';
+import {useFormat, useToast, useUser} from '../../../hooks/index.js';
+import {useRuleWords} from '../../../hooks/useRuleWords.js';
 import {
   useClientRulesQuery,
   useLeaveOutOfRulesMutation,
-} from '../../store/engagement/api.js';
-import {Card, ListRow, QueryState, Skeleton, SwitchRow} from '../index.js';
+} from '../../../store/engagement/api.js';
+import {
+  Card,
+  ListRow,
+  QueryState,
+  Skeleton,
+  SwitchRow,
+} from '../../../components/index.js';
 
 function RuleRow({rule, tz}) {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {quietHoursSchema} from '../../../domain/messages/schema.js';
-import {sizes} from '../../assets/styles/index.js';
-import {useForm, useLeaveGuard, useToast} from '../../hooks/index.js';
-import {Button, Column, Row, TimeField} from '../index.js';
+import {quietHoursSchema} from '../../../../domain/messages/schema.js';
+import {sizes} from '../../../assets/styles/index.js';
+import {useForm, useLeaveGuard, useToast} from '../../../hooks/index.js';
+import {Button, Column, Row, TimeField} from '../../../components/index.js';
 
 export default function QuietHours({hours, onSave}) {
   const {t} = useTranslation();

@@ -1,12 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {togglesFor} from '../../../domain/messages/notifications.js';
-import {useToast, useUser} from '../../hooks/index.js';
+import {togglesFor} from '../../../../domain/messages/notifications.js';
+import {useToast, useUser} from '../../../hooks/index.js';
 import {
   useChangeNotificationSettingsMutation,
   useGetNotificationSettingsQuery,
-} from '../../store/notifications/api.js';
-import {Card, Column, QueryState, Section, SwitchRow} from '../index.js';
-import NotificationPermissionBanner from '../NotificationPermissionBanner/index.js';
+} from '../../../store/notifications/api.js';
+import {
+  Card,
+  Column,
+  QueryState,
+  Section,
+  SwitchRow,
+} from '../../../components/index.js';
+import NotificationPermissionBanner from '../../../components/NotificationPermissionBanner/index.js';
 import QuietHours from './QuietHours.js';
 
 const A_NIGHT = {from: '21:00', to: '07:00'};

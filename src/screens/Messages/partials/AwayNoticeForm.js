@@ -1,11 +1,11 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {awayNoticeSchema} from '../../../domain/messages/schema.js';
-import {useForm, useToast, useToday} from '../../hooks/index.js';
+import {awayNoticeSchema} from '../../../../domain/messages/schema.js';
+import {useForm, useToast, useToday} from '../../../hooks/index.js';
 import {
   useGetAwayNoticeQuery,
   useSaveAwayNoticeMutation,
-} from '../../store/messages/api.js';
+} from '../../../store/messages/api.js';
 import {
   Button,
   ButtonRow,
@@ -14,7 +14,7 @@ import {
   FormError,
   QueryState,
   TextField,
-} from '../index.js';
+} from '../../../components/index.js';
 
 function Form({notice, onSaved, onDirtyChange}) {
   const {t} = useTranslation();
