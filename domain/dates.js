@@ -65,11 +65,14 @@ export const dateIn = (instant, tz) =>
 export const timeIn = (instant, tz) =>
   new Date(wallClock(instant, tz)).toISOString().slice(11, 16);
 
+const parseTimeOfDay = memoize((time) => Date.parse(`1970-01-01T${time}:00Z`));
+const formatInstant = memoize((ms) => new Date(ms).toISOString());
+
 /**
  * When clocks in that zone show this date and 'HH:MM'. A time that a clock
  * change skips moves forward with it; one that it repeats is the first.
  */
 export function instantAt(date, time, tz) {
-  const ms = Date.parse(`${date}T${time}:00Z`);
-  return new Date(ms + zoneNamed(tz).parse(ms) * MINUTE).toISOString();
+  const ms = dayNumber(date) * DAY + parseTimeOfDay(time);
+  return formatInstant(ms + zoneNamed(tz).parse(ms) * MINUTE);
 }

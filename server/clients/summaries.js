@@ -21,23 +21,20 @@ const factsOf = (clients, role = 'pro') =>
     iso(c.created_at) as created_at, iso(c.joined_at) as joined_at,
     iso(c.last_check_in_at) as last_check_in_at,
     iso(c.previous_check_in_at) as previous_check_in_at,
-    array(select pro_id::text from care_team where client_id = c.id) as care_team_pro_ids,
+    to_json(array(select pro_id from care_team where client_id = c.id)) as care_team_pro_ids,
     t.id as thread_id, ${unreadCount('t', '$1', role)} as unread_count,
     iso(t.awaiting_reply_since) as awaiting_reply_since,
     iso(t.last_client_message_at) as last_client_message_at,
     iso(t.last_pro_message_at) as last_pro_message_at,
     (select iso(expires_at) from open_invites
       where c.status = 'invited' and client_id = c.id) as invite_expires_at,
-    done.due_date as last_done_on,
-    ${publicationsSince(`least($2, coalesce(done.due_date, '-infinity'))`)} as publications,
+    recent.logs, recent.last_done_on,
+    ${publicationsSince(`least($2, coalesce(recent.last_done_on, '-infinity'))`)} as publications,
     ${allBreaks} as breaks,
     (select iso(published_at) from publications
       where client_id = c.id order by id desc limit 1) as published_at,
     exists (select from programmes
       where client_id = c.id and scheduled is not null) as has_next_phase,
-    (select coalesce(json_agg(log), '[]') from (
-      select workout_id as "workoutId", due_date as "dueDate", scheduled
-      from logs where client_id = c.id and due_date >= $2) log) as logs,
     (select coalesce(json_agg(log), '[]') from (
       select iso(completed_at) as "completedAt", pain from logs
       where client_id = c.id order by completed_at desc limit ${TREND_LOGS}) log) as last_logs,
@@ -51,9 +48,13 @@ const factsOf = (clients, role = 'pro') =>
       order by reported_at desc limit 1) as sore_report
   from ${clients} c
   cross join lateral (select * from threads where client_id = c.id limit 1) t
-  left join lateral (
-    select due_date from logs where client_id = c.id and scheduled
-    order by due_date desc limit 1) done on true`);
+  cross join lateral (
+    select coalesce(json_agg(log), '[]') as logs, coalesce(
+      max("dueDate") filter (where scheduled),
+      (select max(due_date) from logs where client_id = c.id and scheduled)) as last_done_on
+    from (
+      select workout_id as "workoutId", due_date as "dueDate", scheduled
+      from logs where client_id = c.id and due_date >= $2) log) recent`);
 
 // The limits keep the planner from scanning everyone's clients for a long list.
 const findCaseload = factsOf(`(

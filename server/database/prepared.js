@@ -10,15 +10,11 @@ const toCamelCase = (name) =>
  * Builds each row object once, from an array. By default pg builds one and
  * Kysely's plugin copies it, which takes four times as long for a wide row.
  */
-function createRowBuilder(fields) {
-  const names = fields.map(({name}) => toCamelCase(name));
-  const emptyRow = Object.fromEntries(names.map((name) => [name, null]));
-  return (values) => {
-    const row = {...emptyRow};
-    for (let index = 0; index < names.length; index++)
-      row[names[index]] = values[index];
-    return row;
-  };
+function buildRow(names, values) {
+  const row = {};
+  for (let index = 0; index < names.length; index++)
+    row[names[index]] = values[index];
+  return row;
 }
 
 /** Sends statements declared with `prepared` by name, which Kysely can't do. */
@@ -33,8 +29,10 @@ export class PreparingClient extends pg.Client {
   async #executeStatement(statement, values) {
     const result = await super.query(statement.config, values);
     // PostgreSQL rejects a prepared statement whose columns have changed.
-    statement.buildRow ??= createRowBuilder(result.fields);
-    result.rows = result.rows.map(statement.buildRow);
+    statement.columnNames ??= result.fields.map(({name}) => toCamelCase(name));
+    result.rows = result.rows.map((row) =>
+      buildRow(statement.columnNames, row),
+    );
     return result;
   }
 }

@@ -11,7 +11,7 @@ import {addSchedules, selectClients, selectRules} from './facts.js';
 import {noteRun} from './runState.js';
 import {sendAll} from './sending.js';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 500;
 
 // PostgreSQL works on one batch while this process evaluates another.
 const CONCURRENT_BATCH_COUNT = 3;
@@ -23,15 +23,15 @@ const findClients = selectClients('select * from clients where id = any($2)');
 const findNextIds = prepared(`
   select id from clients where id > $1 and status = 'active' order by id limit ${BATCH_SIZE}`);
 
-// Runs that overlap take turns, so each reads what the other has sent. The lock
-// ends with the transaction, also when its process dies.
-const takeTurn = prepared(
-  `select pg_advisory_xact_lock(hashtext('stepwell_sweep'))`,
-);
+// Overlapping runs lock the same clients in the same order, so each reads what the
+// other has sent. The locks end with the transaction, also when its process dies.
+const lockClientsForSweep = prepared(`
+  select pg_advisory_xact_lock(hashtextextended('sweep ' || id, 0))
+  from unnest($1::uuid[]) id order by id`);
 
-const markRules = prepared(
-  'update rules set last_run_at = $2 where id = any($1)',
-);
+const markRules = prepared(`
+  update rules set last_run_at = $2
+  where id in (select id from rules where id = any($1) order by id for no key update)`);
 
 /** The `{client, rules}` pairs, among `clientIds`, that may get a message in this run. */
 const findCandidates = async (db, {rulesByPro, now}, clientIds) =>
@@ -48,7 +48,7 @@ const sendDueMessages = (outer, run, clientIds) =>
   inTransaction(outer, async (services) => {
     const {db} = services;
     const {now} = run;
-    await takeTurn(db);
+    await lockClientsForSweep(db, clientIds);
     const candidates = await findCandidates(db, run, clientIds);
     const messages = (await addSchedules(db, candidates, now)).flatMap(
       ({client, rules}) =>
@@ -123,7 +123,6 @@ export async function sweepRules(services) {
     .filter(({proId}) => !behind.has(proId))
     .map(({id}) => id);
   await inTransaction(services, async ({db: transaction}) => {
-    await takeTurn(transaction);
     await markRules(transaction, doneIds, now);
     await noteRun(transaction, now);
   });

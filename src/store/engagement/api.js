@@ -21,7 +21,6 @@ const engagementApi = api
       listRules: build.query({query: () => '/rules', providesTags}),
       previewRule: build.query({
         query: (body) => ({url: '/rules/preview', method: 'POST', body}),
-        keepUnusedDataFor: 0,
       }),
       sentByRules: build.infiniteQuery({
         query: ({queryArg: {ruleId}, pageParam}) => ({

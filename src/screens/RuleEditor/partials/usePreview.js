@@ -13,6 +13,8 @@ export function usePreview(id, values) {
   });
   return {
     isComplete: Boolean(rule),
-    query: usePreviewRuleQuery(rule ? {id, ...rule} : skipToken),
+    query: usePreviewRuleQuery(rule ? {id, ...rule} : skipToken, {
+      refetchOnMountOrArgChange: true,
+    }),
   };
 }
