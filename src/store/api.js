@@ -10,10 +10,22 @@ async function baseQuery(call, {extra}) {
   }
 }
 
-/** Each subject injects its endpoints, and adds the tag types that it needs. */
+/** Each subject injects its endpoints. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Client', 'Clients', 'Team'],
+  tagTypes: [
+    'AwayNotice',
+    'Client',
+    'Clients',
+    'Devices',
+    'Exercises',
+    'Passkeys',
+    'Rules',
+    'Team',
+    'Templates',
+    'Thread',
+    'Threads',
+  ],
   keepUnusedDataFor: 30 * 60,
   refetchOnMountOrArgChange: 10,
   refetchOnFocus: true,

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {unreachable} from '../../src/services/transfers.js';
+import {getMessageDraftKey} from '../../src/store/drafts/keys.js';
 import {getServices, openStore} from '../../src/store/index.js';
 import messagesBackground from '../../src/store/messages/background.js';
-import {keyOfThread} from '../../src/store/messages/unsent.js';
 import {endSession, signIn, signOut} from '../../src/store/session/thunks.js';
 import {startServer} from '../support/server.js';
 import {socketTo} from '../support/sockets.js';
@@ -36,7 +36,7 @@ async function openClientStore(t) {
 
 test('signing out deletes a draft’s photo from the device', async (t) => {
   const {dispatch, drafts, releasedFiles, threadId} = await openClientStore(t);
-  await drafts.set(keyOfThread(threadId), {text: '', photo});
+  await drafts.set(getMessageDraftKey(threadId), {text: '', photo});
   await dispatch(signOut());
   assert.deepEqual(releasedFiles, [photo]);
 });

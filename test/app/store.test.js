@@ -8,7 +8,7 @@ import {clientsListed} from '../../src/store/saved/slice.js';
 import {endSession, signOut} from '../../src/store/session/thunks.js';
 import {addProgramme, logOf} from '../support/records.js';
 import {MONDAY, startServer} from '../support/server.js';
-import {cutNetwork, launch} from './support/app.js';
+import {cutNetwork, delayNextResponse, launch} from './support/app.js';
 import {createDevice} from './support/device.js';
 
 const server = await startServer();
@@ -121,20 +121,13 @@ test('Case: the next user of a device sees and sends nothing of the first', asyn
 
 test('an answer that arrives after its user has left is not kept for the next', async (t) => {
   const {app, pro, client} = await clientApp(t);
-  const {fetch} = globalThis;
-  let release;
-  const held = new Promise((resolve) => (release = resolve));
-  t.mock.method(
-    globalThis,
-    'fetch',
-    (...call) => held.then(() => fetch(...call)),
-    {times: 1},
-  );
+  const response = delayNextResponse(t);
   const late = app.dispatch(
     record.initiate(client.clientId, {forceRefetch: true}),
   );
   await app.signIn(await server.addClient(pro, {name: 'Noor Haddad'}));
-  release();
+  await response.received;
+  response.release();
   await late;
   assert.doesNotMatch(JSON.stringify(app.state()), /Sam Rivera/);
 });

@@ -9,8 +9,10 @@ import {
   readWork,
   workKeyOf,
 } from '../../src/hooks/programmeWork/unsavedWork.js';
-import {getWorkoutDraftKey} from '../../src/hooks/useUnfinishedWorkouts.js';
-import {keyOfThread} from '../../src/store/messages/unsent.js';
+import {
+  getMessageDraftKey,
+  getWorkoutDraftKey,
+} from '../../src/store/drafts/keys.js';
 import {cutNetwork} from '../app/support/app.js';
 import {createDevice} from '../app/support/device.js';
 import {disconnectSocket, openApp} from './support/app.js';
@@ -63,7 +65,10 @@ for (const version of listVersions()) {
 
     test('has its message draft', async (t) => {
       const {user, drafts} = await openClientApp(t);
-      assert.equal(drafts.get(keyOfThread(user.threadId)).text, 'Half written');
+      assert.equal(
+        drafts.get(getMessageDraftKey(user.threadId)).text,
+        'Half written',
+      );
     });
 
     test('resumes the workout in progress', async (t) => {

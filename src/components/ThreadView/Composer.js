@@ -11,7 +11,7 @@ import {space} from '../../assets/styles/index.js';
 import {useDevice, useServices, useToast} from '../../hooks/index.js';
 import {usePermission} from '../../hooks/usePermission.js';
 import {sayTyping} from '../../store/messages/thunks.js';
-import {keyOfThread} from '../../store/messages/unsent.js';
+import {getThreadLane} from '../../store/messages/unsent.js';
 import {Column, IconButton, Row, Text} from '../index.js';
 import AttachButton from './AttachButton.js';
 import Attachments from './Attachments.js';
@@ -66,7 +66,7 @@ export default function Composer({threadId, inputRef, quote, onQuoteDone}) {
       .add({
         id: uuid.v4(),
         kind: 'message',
-        lane: keyOfThread(threadId),
+        lane: getThreadLane(threadId),
         payload,
       })
       .catch((failure) => {

@@ -1,13 +1,14 @@
 // Work is {id, baseVersion, plan}, and stays on the device until it is saved.
 // Each group is stored apart, so that an edit writes only the one it changed.
 import {withKey} from '../../../domain/programmes/plan.js';
+import {getProgrammeDraftKey} from '../../store/drafts/keys.js';
 
 const SOURCE_PARAMS = ['templateId', 'copyOf', 'continuationOf'];
 const NEW_WORK_KEY = /^programme\/([^/]+)\/new(?:-(\w+)=([^/]+))?$/;
 
 /** The draft key for route `params`. A new programme has one key per source. */
 export function workKeyOf(params) {
-  const key = `programme/${params.clientId}/${params.programmeId}`;
+  const key = getProgrammeDraftKey(params.clientId, params.programmeId);
   const sourceParam = SOURCE_PARAMS.find((name) => params[name]);
   if (params.programmeId !== 'new' || !sourceParam) return key;
   return `${key}-${sourceParam}=${params[sourceParam]}`;

@@ -1,19 +1,12 @@
-import {useSyncExternalStore} from 'react';
-import {useServices} from '../index.js';
+import {useDraftKeys} from '../useDraftKeys.js';
 import {parseNewWorkKey} from './unsavedWork.js';
 
 /** `[{key, source}]` for each never-saved programme of `clientId` on this device. */
 export function useUnsavedProgrammes(clientId) {
-  const {drafts} = useServices();
-  // Serialised because useSyncExternalStore compares snapshots by identity.
-  const keysJson = useSyncExternalStore(drafts.subscribe, () =>
-    JSON.stringify(
-      drafts
-        .keys()
-        .filter((key) => parseNewWorkKey(key)?.clientId === clientId),
-    ),
+  const keys = useDraftKeys(
+    (key) => parseNewWorkKey(key)?.clientId === clientId,
   );
-  return JSON.parse(keysJson).map((key) => ({
+  return keys.map((key) => ({
     key,
     source: parseNewWorkKey(key).source,
   }));

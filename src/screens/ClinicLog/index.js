@@ -9,13 +9,14 @@ import {
 } from '../../components/index.js';
 import {useDraft, useToday} from '../../hooks/index.js';
 import {usePlan} from '../../hooks/usePlan.js';
+import {getClinicLogDraftKey} from '../../store/drafts/keys.js';
 import ClinicForm from './partials/ClinicForm.js';
 import WorkoutChoices from './partials/WorkoutChoices.js';
 
 export default function ClinicLog({route}) {
   const {t} = useTranslation();
   const {clientId} = route.params;
-  const draftKey = `clinic/${clientId}`;
+  const draftKey = getClinicLogDraftKey(clientId);
   const [draft] = useDraft(draftKey);
   const [prescription, choose] = useState(draft?.about);
   const [pickedDate, setDate] = useState();

@@ -10,11 +10,14 @@ import LogForm from '../../components/workout/LogForm.js';
 import {useFormat, useNow, useUser} from '../../hooks/index.js';
 import {useLog} from '../../hooks/useLog.js';
 import {useLogSession} from '../../hooks/useLogSession.js';
+import {getCorrectionDraftKey} from '../../store/drafts/keys.js';
 
 function CorrectionForm({log}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const entry = useLogSession(`correction/${log.id}`, () => startSession(log));
+  const entry = useLogSession(getCorrectionDraftKey(log.id), () =>
+    startSession(log),
+  );
 
   return (
     <LogForm

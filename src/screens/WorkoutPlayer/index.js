@@ -4,8 +4,8 @@ import {date} from '../../../domain/fields.js';
 import {prescriptionOn} from '../../../domain/today/prescription.js';
 import {EmptyState, QueryState, Screen} from '../../components/index.js';
 import {useDraft, useToday} from '../../hooks/index.js';
-import {getWorkoutDraftKey} from '../../hooks/useUnfinishedWorkouts.js';
 import {usePlan} from '../../hooks/usePlan.js';
+import {getWorkoutDraftKey} from '../../store/drafts/keys.js';
 import Player from './partials/Player.js';
 import Preview from './partials/Preview.js';
 

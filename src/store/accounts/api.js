@@ -1,58 +1,57 @@
 import {api} from '../api.js';
+import {waitForData} from '../endpointOptions.js';
 import {userChanged} from '../session/slice.js';
 import {askDevice} from './passkeyPrompt.js';
 
 const posting = (url) => ({query: (body) => ({url, method: 'POST', body})});
 
-/** For calls that answer with the user. A failure reaches whoever made the call. */
-async function keepUser(_, {dispatch, queryFulfilled}) {
-  const [{value}] = await Promise.allSettled([queryFulfilled]);
-  if (value) dispatch(userChanged(value.data));
+/** `onQueryStarted` for a mutation whose response is the user. */
+async function storeUser(_arg, {dispatch, queryFulfilled}) {
+  const user = await waitForData(queryFulfilled);
+  if (user) dispatch(userChanged(user));
 }
 
-const accountsApi = api
-  .enhanceEndpoints({addTagTypes: ['Passkeys', 'Devices']})
-  .injectEndpoints({
-    endpoints: (build) => ({
-      changeAccount: build.mutation({
-        query: (body) => ({url: '/me', method: 'PATCH', body}),
-        onQueryStarted: keepUser,
-        invalidatesTags: ['Client'],
-      }),
-      requestProof: build.mutation(posting('/me/proof/request')),
-      verifyProof: build.mutation(posting('/me/proof/verify')),
-      requestEmailChange: build.mutation(posting('/me/email/request')),
-      verifyEmailChange: build.mutation({
-        ...posting('/me/email/verify'),
-        onQueryStarted: keepUser,
-      }),
-      listPasskeys: build.query({
-        query: () => '/me/passkeys',
-        providesTags: ['Passkeys'],
-      }),
-      beginPasskey: build.mutation(posting('/me/passkeys/options')),
-      finishPasskey: build.mutation({
-        ...posting('/me/passkeys'),
-        invalidatesTags: ['Passkeys'],
-      }),
-      removePasskey: build.mutation({
-        query: (id) => ({url: `/me/passkeys/${id}`, method: 'DELETE'}),
-        invalidatesTags: ['Passkeys'],
-      }),
-      listDevices: build.query({
-        query: () => '/me/sessions',
-        providesTags: ['Devices'],
-      }),
-      signOutDevice: build.mutation({
-        query: (id) => ({url: `/me/sessions/${id}`, method: 'DELETE'}),
-        invalidatesTags: ['Devices'],
-      }),
-      signOutOtherDevices: build.mutation({
-        query: () => ({url: '/me/sessions', method: 'DELETE'}),
-        invalidatesTags: ['Devices'],
-      }),
+const accountsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    changeAccount: build.mutation({
+      query: (body) => ({url: '/me', method: 'PATCH', body}),
+      onQueryStarted: storeUser,
+      invalidatesTags: ['Client'],
     }),
-  });
+    requestProof: build.mutation(posting('/me/proof/request')),
+    verifyProof: build.mutation(posting('/me/proof/verify')),
+    requestEmailChange: build.mutation(posting('/me/email/request')),
+    verifyEmailChange: build.mutation({
+      ...posting('/me/email/verify'),
+      onQueryStarted: storeUser,
+    }),
+    listPasskeys: build.query({
+      query: () => '/me/passkeys',
+      providesTags: ['Passkeys'],
+    }),
+    beginPasskey: build.mutation(posting('/me/passkeys/options')),
+    finishPasskey: build.mutation({
+      ...posting('/me/passkeys'),
+      invalidatesTags: ['Passkeys'],
+    }),
+    removePasskey: build.mutation({
+      query: (id) => ({url: `/me/passkeys/${id}`, method: 'DELETE'}),
+      invalidatesTags: ['Passkeys'],
+    }),
+    listDevices: build.query({
+      query: () => '/me/sessions',
+      providesTags: ['Devices'],
+    }),
+    signOutDevice: build.mutation({
+      query: (id) => ({url: `/me/sessions/${id}`, method: 'DELETE'}),
+      invalidatesTags: ['Devices'],
+    }),
+    signOutOtherDevices: build.mutation({
+      query: () => ({url: '/me/sessions', method: 'DELETE'}),
+      invalidatesTags: ['Devices'],
+    }),
+  }),
+});
 
 /** Resolves to the new passkey, or to null if the user cancels. */
 export const addPasskey =

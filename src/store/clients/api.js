@@ -1,8 +1,13 @@
 import sortBy from 'lodash/sortBy.js';
 import {fold} from '../../../domain/search.js';
-import {api, clientChangeTags, clientTag} from '../api.js';
+import {api} from '../api.js';
+import {
+  CURSOR_PAGINATION,
+  invalidateClientAndList,
+  provideClientTag,
+} from '../endpointOptions.js';
 import {keepOffline} from '../saved/keepOffline.js';
-import {clientsListed} from '../saved/slice.js';
+import {reconcileWithClientList} from './reconcile.js';
 
 /** A mutation on one record. Its argument is `{clientId, …the body}`. */
 export const recordChange = (build, method, path = '') =>
@@ -12,35 +17,29 @@ export const recordChange = (build, method, path = '') =>
       method,
       ...(method !== 'DELETE' && {body}),
     }),
-    invalidatesTags: (_answer, _error, {clientId}) =>
-      clientChangeTags(clientId),
+    invalidatesTags: invalidateClientAndList,
   });
 
 export const clientsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listClients: build.query({
-      async queryFn(_arg, {dispatch}, _options, call) {
-        const {data, error} = await call('/clients');
-        if (error) return {error};
-        dispatch(clientsListed(data.items.map(({id}) => id)));
-        return {data: sortBy(data.items, ({name}) => fold(name), 'id')};
-      },
+      query: () => '/clients',
+      transformResponse: ({items}) =>
+        sortBy(items, ({name}) => fold(name), 'id'),
+      onQueryStarted: reconcileWithClientList,
       providesTags: ['Clients'],
     }),
     getClient: build.query({
       query: (clientId) => `/clients/${clientId}`,
-      providesTags: (_client, _error, clientId) => [clientTag(clientId)],
+      providesTags: provideClientTag,
     }),
     accessHistory: build.infiniteQuery({
       query: ({queryArg: clientId, pageParam: cursor}) => ({
         url: `/clients/${clientId}/access-history`,
-        params: cursor ? {cursor} : undefined,
+        params: {cursor},
       }),
-      infiniteQueryOptions: {
-        initialPageParam: '',
-        getNextPageParam: ({nextCursor}) => nextCursor,
-      },
-      providesTags: (_pages, _error, clientId) => [clientTag(clientId)],
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      providesTags: provideClientTag,
     }),
     changeClient: recordChange(build, 'PATCH'),
     deleteClient: recordChange(build, 'DELETE'),

@@ -1,5 +1,10 @@
-import {api, clientChangeTags, clientTag} from '../api.js';
+import {api, clientChangeTags} from '../api.js';
 import {recordChange} from '../clients/api.js';
+import {
+  getItems,
+  invalidateClientAndList,
+  provideClientTag,
+} from '../endpointOptions.js';
 
 const invitesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -14,8 +19,8 @@ const invitesApi = api.injectEndpoints({
     detachAccount: recordChange(build, 'POST', '/detach'),
     listSecondInvites: build.query({
       query: () => '/me/invites',
-      transformResponse: ({items}) => items,
-      providesTags: (_invites, _error, clientId) => [clientTag(clientId)],
+      transformResponse: getItems,
+      providesTags: provideClientTag,
     }),
     answerSecondInvite: build.mutation({
       query: ({clientId, ...body}) => ({
@@ -23,8 +28,7 @@ const invitesApi = api.injectEndpoints({
         method: 'POST',
         body,
       }),
-      invalidatesTags: (_answer, _error, {clientId}) =>
-        clientChangeTags(clientId),
+      invalidatesTags: invalidateClientAndList,
     }),
   }),
 });

@@ -1,4 +1,9 @@
-import {api, clientChangeTags, clientTag} from '../api.js';
+import {api, clientTag} from '../api.js';
+import {
+  CURSOR_PAGINATION,
+  invalidateClientAndList,
+  provideClientTag,
+} from '../endpointOptions.js';
 import {keepOffline} from '../saved/keepOffline.js';
 
 const PAGE_SIZES = {first: 5, later: 20};
@@ -6,10 +11,7 @@ const PAGE_SIZES = {first: 5, later: 20};
 const logsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listLogs: build.infiniteQuery({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: ({nextCursor}) => nextCursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({queryArg: clientId, pageParam: cursor}) => ({
         url: '/logs',
         params: {
@@ -18,7 +20,7 @@ const logsApi = api.injectEndpoints({
           limit: cursor ? PAGE_SIZES.later : PAGE_SIZES.first,
         },
       }),
-      providesTags: (_pages, _error, clientId) => [clientTag(clientId)],
+      providesTags: provideClientTag,
     }),
     getLog: build.query({
       query: (id) => `/logs/${id}`,
@@ -26,8 +28,7 @@ const logsApi = api.injectEndpoints({
     }),
     openLog: build.mutation({
       query: ({id}) => ({url: `/logs/${id}/open`, method: 'POST'}),
-      invalidatesTags: (_answer, _error, {clientId}) =>
-        clientChangeTags(clientId),
+      invalidatesTags: invalidateClientAndList,
     }),
   }),
 });

@@ -1,19 +1,24 @@
-import {api, clientTag} from '../api.js';
+import {api} from '../api.js';
+import {
+  getItems,
+  invalidateClient,
+  provideClientTag,
+} from '../endpointOptions.js';
 import {keepOffline} from '../saved/keepOffline.js';
 
 /** A mutation whose argument is `{clientId, ...fields}`; `toRequest` receives `fields`. */
 const buildMutation = (build, toRequest) =>
   build.mutation({
     query: ({clientId, ...fields}) => toRequest(fields, clientId),
-    invalidatesTags: (_measure, _error, {clientId}) => [clientTag(clientId)],
+    invalidatesTags: invalidateClient,
   });
 
 const measuresApi = api.injectEndpoints({
   endpoints: (build) => ({
     listMeasures: build.query({
       query: (clientId) => `/clients/${clientId}/measures`,
-      transformResponse: ({items}) => items,
-      providesTags: (_measures, _error, clientId) => [clientTag(clientId)],
+      transformResponse: getItems,
+      providesTags: provideClientTag,
     }),
     createMeasure: buildMutation(build, (body, clientId) => ({
       url: `/clients/${clientId}/measures`,

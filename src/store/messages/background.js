@@ -2,7 +2,6 @@ import {messagesApi} from './api.js';
 import {goLive} from './live.js';
 import {chatSlice, uploadChanged} from './slice.js';
 import {messageArrived} from './thunks.js';
-import {isThreadKey} from './unsent.js';
 
 async function uploadPhoto(id, photo, {device, http, dispatch, socket}) {
   // Otherwise each retry would upload the photo again while the socket is down.
@@ -43,13 +42,6 @@ export default {
       },
       discarded: releasePhoto,
     },
-  },
-  releaseDraftFiles({drafts, device}) {
-    const photos = drafts
-      .keys()
-      .filter(isThreadKey)
-      .flatMap((key) => drafts.get(key).photo ?? []);
-    return Promise.all(photos.map((photo) => device.files.release(photo)));
   },
   start(context) {
     const {dispatch, user} = context;

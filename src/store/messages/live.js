@@ -4,14 +4,11 @@ import {createSocket} from '../../services/socket.js';
 import {api, clientChangeTags} from '../api.js';
 import {accessLost} from '../saved/slice.js';
 import {checkSession} from '../session/thunks.js';
-import {messagesApi} from './api.js';
 import {selectTypist, typistChanged} from './slice.js';
 import {messageArrived, readArrived} from './thunks.js';
 
 const REFRESH_EVERY_MS = 300;
 const TYPING_SHOWS_MS = 2 * TYPING_EVERY_MS;
-
-const selectThreads = messagesApi.endpoints.listThreads.select();
 
 /** Opens the user's socket as `context.socket`, and acts on its events. Returns its stop. */
 export function goLive(context) {
@@ -56,14 +53,7 @@ export function goLive(context) {
         setTimeout(endTyping, TYPING_SHOWS_MS, threadId),
       );
     },
-    'record.changed'({clientId}) {
-      const listed = selectThreads(getState()).data?.find(
-        (thread) => thread.clientId === clientId,
-      );
-      // Most changes are an active client's logs, which leave the threads as they are.
-      if (listed?.clientStatus !== 'active') staleTags.push('Threads');
-      recordChanged({clientId});
-    },
+    'record.changed': recordChanged,
     'record.removed'({clientId}) {
       dispatch(accessLost({clientId}));
       invalidate('Threads', ...clientChangeTags(clientId));

@@ -1,19 +1,21 @@
-import {api, clientTag} from '../api.js';
+import {api} from '../api.js';
+import {
+  getItems,
+  invalidateClient,
+  provideClientTag,
+} from '../endpointOptions.js';
 import {keepOffline} from '../saved/keepOffline.js';
-
-const providesTags = (_result, _error, clientId) => [clientTag(clientId)];
-const invalidatesTags = (_note, _error, {clientId}) => [clientTag(clientId)];
 
 const notesApi = api.injectEndpoints({
   endpoints: (build) => ({
     listNotes: build.query({
       query: (clientId) => `/clients/${clientId}/notes`,
-      transformResponse: ({items}) => items,
-      providesTags,
+      transformResponse: getItems,
+      providesTags: provideClientTag,
     }),
     getNoteSummary: build.query({
       query: (clientId) => `/clients/${clientId}/notes/summary`,
-      providesTags,
+      providesTags: provideClientTag,
     }),
     createNote: build.mutation({
       query: ({clientId, ...body}) => ({
@@ -21,7 +23,7 @@ const notesApi = api.injectEndpoints({
         method: 'POST',
         body,
       }),
-      invalidatesTags,
+      invalidatesTags: invalidateClient,
     }),
     editNote: build.mutation({
       query: ({id, text}) => ({
@@ -29,11 +31,11 @@ const notesApi = api.injectEndpoints({
         method: 'PUT',
         body: {text},
       }),
-      invalidatesTags,
+      invalidatesTags: invalidateClient,
     }),
     shareNote: build.mutation({
       query: ({id}) => ({url: `/notes/${id}/share`, method: 'POST'}),
-      invalidatesTags,
+      invalidatesTags: invalidateClient,
     }),
   }),
 });

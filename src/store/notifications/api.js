@@ -1,4 +1,5 @@
 import {api} from '../api.js';
+import {updateOptimistically} from '../endpointOptions.js';
 
 const url = '/me/notifications';
 
@@ -7,17 +8,13 @@ const notificationsApi = api.injectEndpoints({
     getNotificationSettings: build.query({query: () => url}),
     changeNotificationSettings: build.mutation({
       query: (body) => ({url, method: 'PATCH', body}),
-      // A switch moves at once, and moves back if the save fails.
-      onQueryStarted(changes, {dispatch, queryFulfilled}) {
-        const {undo} = dispatch(
-          api.util.updateQueryData(
-            'getNotificationSettings',
-            undefined,
-            (settings) => Object.assign(settings, changes),
-          ),
-        );
-        queryFulfilled.catch(undo);
-      },
+      onQueryStarted: (changes, lifecycle) =>
+        updateOptimistically(
+          lifecycle,
+          'getNotificationSettings',
+          undefined,
+          (settings) => ({...settings, ...changes}),
+        ),
     }),
   }),
 });

@@ -1,16 +1,17 @@
-import {api, clientChangeTags, clientTag} from '../api.js';
+import {api, clientTag} from '../api.js';
+import {
+  getItems,
+  invalidateClientAndList,
+  provideClientTag,
+} from '../endpointOptions.js';
 import {keepOffline} from '../saved/keepOffline.js';
-
-const ofClient = (_answer, _error, clientId) => [clientTag(clientId)];
-const clientChanged = (_answer, _error, {clientId}) =>
-  clientChangeTags(clientId);
 
 export const programmesApi = api.injectEndpoints({
   endpoints: (build) => ({
     listProgrammes: build.query({
       query: (clientId) => ({url: '/programmes', params: {clientId}}),
-      transformResponse: ({items}) => items,
-      providesTags: ofClient,
+      transformResponse: getItems,
+      providesTags: provideClientTag,
     }),
     getProgramme: build.query({
       query: ({id, version}) => ({url: `/programmes/${id}`, params: {version}}),
@@ -19,7 +20,7 @@ export const programmesApi = api.injectEndpoints({
     }),
     getPrescribing: build.query({
       query: (clientId) => `/clients/${clientId}/prescribing`,
-      providesTags: ofClient,
+      providesTags: provideClientTag,
     }),
     /** Without `baseVersion` it starts a programme. */
     saveProgramme: build.mutation({
@@ -27,15 +28,15 @@ export const programmesApi = api.injectEndpoints({
         body.baseVersion
           ? {url: `/programmes/${body.id}`, method: 'PUT', body}
           : {url: '/programmes', method: 'POST', body},
-      invalidatesTags: clientChanged,
+      invalidatesTags: invalidateClientAndList,
     }),
     deleteDraft: build.mutation({
       query: ({id}) => ({url: `/programmes/${id}`, method: 'DELETE'}),
-      invalidatesTags: clientChanged,
+      invalidatesTags: invalidateClientAndList,
     }),
     cancelSchedule: build.mutation({
       query: ({id}) => ({url: `/programmes/${id}/schedule`, method: 'DELETE'}),
-      invalidatesTags: clientChanged,
+      invalidatesTags: invalidateClientAndList,
     }),
   }),
 });

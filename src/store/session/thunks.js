@@ -5,6 +5,7 @@ import {createHttp, endsSignIn, isTemporary} from '../../services/http.js';
 import {createOutbox} from '../../services/outbox.js';
 import {api} from '../api.js';
 import {slowCallChanged} from '../connection/slice.js';
+import {deleteAllDrafts} from '../drafts/cleanup.js';
 import {outboxChanged} from '../outbox/slice.js';
 import {ENTRY_PREFIX} from '../saved/engine.js';
 import {
@@ -61,13 +62,6 @@ const begin = (user, token) => async (dispatch, getState, services) => {
   outbox.flush();
 };
 
-async function discardDrafts({background}, context) {
-  await Promise.all([
-    ...background.map((work) => work.releaseDraftFiles?.(context)),
-    context.drafts.clear(),
-  ]);
-}
-
 /**
  * Takes the user's records off the screen and off the device. What they may yet
  * come back for stays, under their id: the outbox, and drafts if they didn't
@@ -85,7 +79,7 @@ export const endSession = (ending) => async (dispatch, _, services) => {
     services.persistor.flush(),
     storage.removeAll(ENTRY_PREFIX),
     device.media.clear(),
-    ending.reason !== 'expired' && discardDrafts(services, session.context),
+    ending.reason !== 'expired' && deleteAllDrafts(session.context),
     ending.reason === 'deleted' && outbox.clear(),
     // A sign-out still needs them, to tell the server.
     ending.reason !== 'signedOut' && device.credentials.clear(),
@@ -103,14 +97,7 @@ export const signIn =
   };
 
 /** Works offline too: the server is then told at the next contact. */
-export const signOut = () => async (dispatch, _, services) => {
-  if (!services.session) return;
-  const {context} = services.session;
-  await Promise.all(
-    services.background.map((work) =>
-      unlessUnreachable(async () => work.beforeSignOut?.(context)),
-    ),
-  );
+export const signOut = () => async (dispatch) => {
   await dispatch(endSession({reason: 'signedOut'}));
   await dispatch(checkSession());
 };

@@ -19,72 +19,70 @@ const getCareTeamTags = (clientIds) => [
   ...clientIds.map(clientTag),
 ];
 
-const teamsApi = api
-  .enhanceEndpoints({addTagTypes: ['Templates']})
-  .injectEndpoints({
-    endpoints: (build) => ({
-      getTeam: build.query({query: () => '/team', providesTags: ['Team']}),
-      createTeam: buildTeamMutation(build, (body) => ({
-        url: '/team',
-        method: 'POST',
-        body,
-      })),
-      renameTeam: buildTeamMutation(build, (body) => ({
-        url: '/team',
-        method: 'PATCH',
-        body,
-      })),
-      leaveTeam: buildTeamMutation(build, () => ({
-        url: '/team/leave',
-        method: 'POST',
-      })),
-      removeTeamMember: buildTeamMutation(build, ({memberId, ...body}) => ({
-        url: `/team/members/${memberId}/remove`,
-        method: 'POST',
-        body,
-      })),
-      inviteToTeam: buildTeamMutation(build, (body) => ({
-        url: '/team/invites',
-        method: 'POST',
-        body,
-      })),
-      revokeTeamInvite: buildTeamMutation(build, (inviteId) => ({
-        url: `/team/invites/${inviteId}`,
-        method: 'DELETE',
-      })),
-      acceptTeamInvite: buildTeamMutation(build, (inviteId) => ({
-        url: `/team/invites/${inviteId}/accept`,
-        method: 'POST',
-      })),
-      declineTeamInvite: buildTeamMutation(build, (inviteId) => ({
-        url: `/team/invites/${inviteId}/decline`,
-        method: 'POST',
-      })),
+const teamsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getTeam: build.query({query: () => '/team', providesTags: ['Team']}),
+    createTeam: buildTeamMutation(build, (body) => ({
+      url: '/team',
+      method: 'POST',
+      body,
+    })),
+    renameTeam: buildTeamMutation(build, (body) => ({
+      url: '/team',
+      method: 'PATCH',
+      body,
+    })),
+    leaveTeam: buildTeamMutation(build, () => ({
+      url: '/team/leave',
+      method: 'POST',
+    })),
+    removeTeamMember: buildTeamMutation(build, ({memberId, ...body}) => ({
+      url: `/team/members/${memberId}/remove`,
+      method: 'POST',
+      body,
+    })),
+    inviteToTeam: buildTeamMutation(build, (body) => ({
+      url: '/team/invites',
+      method: 'POST',
+      body,
+    })),
+    revokeTeamInvite: buildTeamMutation(build, (inviteId) => ({
+      url: `/team/invites/${inviteId}`,
+      method: 'DELETE',
+    })),
+    acceptTeamInvite: buildTeamMutation(build, (inviteId) => ({
+      url: `/team/invites/${inviteId}/accept`,
+      method: 'POST',
+    })),
+    declineTeamInvite: buildTeamMutation(build, (inviteId) => ({
+      url: `/team/invites/${inviteId}/decline`,
+      method: 'POST',
+    })),
 
-      addToCareTeam: build.mutation({
-        query: ({clientId, proId}) => ({
-          url: `/clients/${clientId}/care-team`,
-          method: 'POST',
-          body: {proId},
-        }),
-        invalidatesTags: (_result, _error, {clientId}) =>
-          getCareTeamTags([clientId]),
+    addToCareTeam: build.mutation({
+      query: ({clientId, proId}) => ({
+        url: `/clients/${clientId}/care-team`,
+        method: 'POST',
+        body: {proId},
       }),
-      removeFromCareTeam: build.mutation({
-        query: ({clientId, proId}) => ({
-          url: `/clients/${clientId}/care-team/${proId}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: (_result, _error, {clientId}) =>
-          getCareTeamTags([clientId]),
-      }),
-      handOver: build.mutation({
-        query: (body) => ({url: '/hand-overs', method: 'POST', body}),
-        invalidatesTags: (_result, _error, {clientIds}) =>
-          getCareTeamTags(clientIds),
-      }),
+      invalidatesTags: (_result, _error, {clientId}) =>
+        getCareTeamTags([clientId]),
     }),
-  });
+    removeFromCareTeam: build.mutation({
+      query: ({clientId, proId}) => ({
+        url: `/clients/${clientId}/care-team/${proId}`,
+        method: 'DELETE',
+      }),
+      invalidatesTags: (_result, _error, {clientId}) =>
+        getCareTeamTags([clientId]),
+    }),
+    handOver: build.mutation({
+      query: (body) => ({url: '/hand-overs', method: 'POST', body}),
+      invalidatesTags: (_result, _error, {clientIds}) =>
+        getCareTeamTags(clientIds),
+    }),
+  }),
+});
 
 keepOffline(teamsApi.endpoints.getTeam);
 

@@ -1,13 +1,14 @@
 import {api, clientTag} from '../api.js';
+import {getItems} from '../endpointOptions.js';
 import {keepOffline} from '../saved/keepOffline.js';
 
 const tags = ['Templates'];
 
-const templatesApi = api.enhanceEndpoints({addTagTypes: tags}).injectEndpoints({
+const templatesApi = api.injectEndpoints({
   endpoints: (build) => ({
     listTemplates: build.query({
       query: () => '/templates',
-      transformResponse: ({items}) => items,
+      transformResponse: getItems,
       providesTags: tags,
     }),
     getTemplate: build.query({

@@ -1,5 +1,6 @@
 import {mediaToKeep} from '../../../domain/today/prescription.js';
 import {api, clientTag} from '../api.js';
+import {waitForData} from '../endpointOptions.js';
 import {keepOffline} from '../saved/keepOffline.js';
 
 const todayApi = api.injectEndpoints({
@@ -16,8 +17,8 @@ const todayApi = api.injectEndpoints({
       async onQueryStarted({clientId, date}, {extra, queryFulfilled}) {
         if (clientId || date) return;
         // The retry bar reports a failed load, and the next load fetches any media still missing.
-        const [{value}] = await Promise.allSettled([queryFulfilled]);
-        if (value) await extra.device.media.keep(mediaToKeep(value.data));
+        const plan = await waitForData(queryFulfilled);
+        if (plan) await extra.device.media.keep(mediaToKeep(plan));
       },
     }),
   }),

@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import {getServices, openStore} from '../../../src/store/index.js';
 import {signIn} from '../../../src/store/session/thunks.js';
 
@@ -40,4 +41,21 @@ export function cutNetwork(t) {
     throw new TypeError('Network request failed');
   });
   return () => mock.restore();
+}
+
+/** Withholds the next fetch's response, once it is `received`, until `release()`. */
+export function delayNextResponse(t) {
+  const {fetch} = globalThis;
+  const events = new EventEmitter();
+  async function fetchWithDelay(...args) {
+    const response = await fetch(...args);
+    events.emit('received');
+    await once(events, 'release');
+    return response;
+  }
+  t.mock.method(globalThis, 'fetch', fetchWithDelay, {times: 1});
+  return {
+    received: once(events, 'received'),
+    release: () => events.emit('release'),
+  };
 }

@@ -2,7 +2,7 @@
 import {randomUUID} from 'node:crypto';
 import times from 'lodash/times.js';
 import {addDays, dateIn} from '../../../domain/dates.js';
-import {keyOfThread} from '../../../src/store/messages/unsent.js';
+import {getThreadLane} from '../../../src/store/messages/unsent.js';
 import {PHOTO} from '../../app/support/connectedDevice.js';
 import {addProgramme, logOf} from '../../support/records.js';
 import {uniqueEmail} from '../../support/server.js';
@@ -43,7 +43,7 @@ function buildLog({programme}, index) {
 const buildMessage = ({client: {threadId}}, index, photo) => ({
   id: randomUUID(),
   kind: 'message',
-  lane: keyOfThread(threadId),
+  lane: getThreadLane(threadId),
   payload: {threadId, text: `Item ${index}`, photo},
 });
 

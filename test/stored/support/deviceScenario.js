@@ -17,8 +17,11 @@ import {
   storeWork,
   workKeyOf,
 } from '../../../src/hooks/programmeWork/unsavedWork.js';
-import {getWorkoutDraftKey} from '../../../src/hooks/useUnfinishedWorkouts.js';
-import {keyOfThread} from '../../../src/store/messages/unsent.js';
+import {
+  getMessageDraftKey,
+  getWorkoutDraftKey,
+} from '../../../src/store/drafts/keys.js';
+import {getThreadLane} from '../../../src/store/messages/unsent.js';
 import {signIn} from '../../../src/store/session/thunks.js';
 import {cutNetwork} from '../../app/support/app.js';
 import {
@@ -57,7 +60,7 @@ async function fillOutbox(outbox, {clientId, threadId}, session, now) {
     comment: 'Stiff after the stairs',
     reportedAt: now,
   });
-  await addItem('message', keyOfThread(threadId), {
+  await addItem('message', getThreadLane(threadId), {
     threadId,
     text: 'Written offline',
     photo: PHOTO,
@@ -101,7 +104,10 @@ async function runClientScenario(
     true,
   );
   await drafts.set(getWorkoutDraftKey(session.about), session);
-  await drafts.set(keyOfThread(threadId), {text: 'Half written', photo: null});
+  await drafts.set(getMessageDraftKey(threadId), {
+    text: 'Half written',
+    photo: null,
+  });
 }
 
 async function runProScenario({services, loadQuery}, {programme}, goOffline) {

@@ -20,6 +20,7 @@ import {
   useLeaveGuard,
   useToast,
 } from '../../../hooks/index.js';
+import {getExerciseDraftKey} from '../../../store/drafts/keys.js';
 import {useDeleteExerciseMutation} from '../../../store/exercises/api.js';
 import Usage from './Usage.js';
 import {useDuplicate} from './useDuplicate.js';
@@ -37,7 +38,7 @@ export default function Editor({exercise}) {
   const {form, demo, unsaved, save} = useExerciseForm(exercise, (saved) =>
     leave(t('exercises.saved', {name: saved.name})),
   );
-  const forgetDraft = useKeptDraft(form, `exercise:${id ?? name ?? 'new'}`);
+  const forgetDraft = useKeptDraft(form, getExerciseDraftKey(exercise));
   const allowLeaving = useLeaveGuard(unsaved, {onDiscard: forgetDraft});
 
   function leave(message) {

@@ -22,14 +22,15 @@ import {
   useToday,
   useUser,
 } from '../../../hooks/index.js';
+import {getMessageDraftKey} from '../../../store/drafts/keys.js';
 import {selectTypist} from '../../../store/messages/slice.js';
-import {keyOfThread, selectUnsent} from '../../../store/messages/unsent.js';
+import {selectUnsent} from '../../../store/messages/unsent.js';
 
 /** `[words, tone]` for what is going on in the thread, or was said last. */
 function usePreview({id, clientName, lastMessage, unreadCount}, isOpen) {
   const {t} = useTranslation();
   const user = useUser();
-  const [draft] = useDraft(keyOfThread(id));
+  const [draft] = useDraft(getMessageDraftKey(id));
   const typist = useSelector((state) => selectTypist(state, id));
   const stuck = useSelector((state) =>
     selectUnsent(state, id).find(({error}) => error),

@@ -7,11 +7,9 @@ import {
 import {workoutTitle} from '../../../components/workout/titles.js';
 import {useOpenWorkout} from '../../../components/workout/useOpenWorkout.js';
 import {useFormat} from '../../../hooks/index.js';
-import {
-  useUnfinishedWorkouts,
-  getWorkoutDraftKey,
-} from '../../../hooks/useUnfinishedWorkouts.js';
+import {getWorkoutDraftKey} from '../../../store/drafts/keys.js';
 import WorkoutCard from './WorkoutCard.js';
+import {useUnfinishedWorkouts} from './useUnfinishedWorkouts.js';
 
 /** Whatever was begun on any day, then what is still to do today, then what is done. */
 export default function Workouts({plan, due, today}) {

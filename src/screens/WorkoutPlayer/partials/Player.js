@@ -3,7 +3,7 @@ import {lastTimeOf} from '../../../../domain/today/plan.js';
 import {exercisesOf} from '../../../../domain/today/prescription.js';
 import {useDevice} from '../../../hooks/index.js';
 import {newSession, useLogSession} from '../../../hooks/useLogSession.js';
-import {getWorkoutDraftKey} from '../../../hooks/useUnfinishedWorkouts.js';
+import {getWorkoutDraftKey} from '../../../store/drafts/keys.js';
 import ExerciseStep from './ExerciseStep.js';
 import FinishStep from './FinishStep.js';
 

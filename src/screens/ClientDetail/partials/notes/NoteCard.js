@@ -10,6 +10,7 @@ import {
   Text,
 } from '../../../../components/index.js';
 import {useDraft, useUser} from '../../../../hooks/index.js';
+import {getNoteDraftKey} from '../../../../store/drafts/keys.js';
 import NoteEditor from './NoteEditor.js';
 import NoteHistory from './NoteHistory.js';
 import NoteVisibility from './NoteVisibility.js';
@@ -20,7 +21,7 @@ export default function NoteCard({note, isWritable}) {
   const user = useUser();
   const formatTimestamp = useFormatTimestamp();
   const [draftText, setDraftText, clearDraft] = useDraft(
-    `note/${note.clientId}/${note.id}`,
+    getNoteDraftKey(note.clientId, note.id),
   );
   const dateTime = formatTimestamp(note.createdAt);
   const isEditable = isWritable && note.authorId === user.id;

@@ -4,6 +4,7 @@ import {firstNameOf} from '../../../../../domain/names.js';
 import {noteSchema} from '../../../../../domain/notes/schema.js';
 import {Button, Card, Tag} from '../../../../components/index.js';
 import {useDraft, useForm, useToast, useUser} from '../../../../hooks/index.js';
+import {getNoteDraftKey} from '../../../../store/drafts/keys.js';
 import {useCreateNoteMutation} from '../../../../store/notes/api.js';
 import NoteField from './NoteField.js';
 
@@ -13,7 +14,7 @@ export default function NoteComposer({client}) {
   const {teamId} = useUser();
   const [createNote] = useCreateNoteMutation();
   // The draft holds the note's id, so a retry after a reload creates no duplicate.
-  const [draft, setDraft, clearDraft] = useDraft(`note/${client.id}`);
+  const [draft, setDraft, clearDraft] = useDraft(getNoteDraftKey(client.id));
   const form = useForm({
     schema: noteSchema,
     defaultValues: {text: draft?.text ?? ''},
