@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Button, Column, EmptyState} from '../../../components/index.js';
 import {usePageScroll} from '../../../components/layout/page.js';
-import StarterButton from './StarterButton.js';
+import StarterButton from '../../../components/StarterButton/index.js';
 
 export default function EmptyLibrary({onCreate, onRefresh}) {
   const {t} = useTranslation();

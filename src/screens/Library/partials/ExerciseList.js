@@ -17,7 +17,7 @@ import {
 import {useWide} from '../../../hooks/index.js';
 import ExerciseCard from './ExerciseCard.js';
 import Filters from './Filters.js';
-import StarterButton from './StarterButton.js';
+import StarterButton from '../../../components/StarterButton/index.js';
 
 const CARD_WIDTH = 270;
 

@@ -15,7 +15,7 @@ import {
   SearchField,
 } from '../../../../components/index.js';
 import {useListExercisesQuery} from '../../../../store/exercises/api.js';
-import StarterButton from '../../../Library/partials/StarterButton.js';
+import StarterButton from '../../../../components/StarterButton/index.js';
 
 /** The library to search or add to. `rowProps(exercise)` says what a row does. */
 export default function ExerciseBrowser({rowProps, onCreated}) {

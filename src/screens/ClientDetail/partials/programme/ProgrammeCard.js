@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useListProgrammesQuery} from '../../store/programmes/api.js';
-import {Column, QueryState, Skeleton} from '../index.js';
+import {useListProgrammesQuery} from '../../../../store/programmes/api.js';
+import {Column, QueryState, Skeleton} from '../../../../components/index.js';
 import Drafts from './Drafts.js';
 import Published from './Published.js';
 import WaysToStart from './WaysToStart.js';

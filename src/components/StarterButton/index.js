@@ -1,8 +1,8 @@
 import {mdiBookPlusMultipleOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/index.js';
-import {useToast} from '../../../hooks/index.js';
-import {useAddStarterSetMutation} from '../../../store/exercises/api.js';
+import {Button} from '../index.js';
+import {useToast} from '../../hooks/index.js';
+import {useAddStarterSetMutation} from '../../store/exercises/api.js';
 
 export default function StarterButton(props) {
   const {t} = useTranslation();

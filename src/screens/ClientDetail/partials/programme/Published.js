@@ -2,15 +2,22 @@ import {mdiHistory, mdiPencilOutline} from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {firstNameOf} from '../../../domain/names.js';
-import {lastDayOf, weekOn} from '../../../domain/schedule.js';
-import {space} from '../../assets/styles/index.js';
-import {useDraft, useFormat, useToday} from '../../hooks/index.js';
-import {workKeyOf} from '../../hooks/programmeWork/unsavedWork.js';
-import {useGetProgrammeQuery} from '../../store/programmes/api.js';
-import {Button, ButtonRow, Card, Notice, Row, Tag} from '../index.js';
-import VersionMenu from '../VersionMenu/index.js';
-import WeekStrip from '../WeekStrip/index.js';
+import {firstNameOf} from '../../../../../domain/names.js';
+import {lastDayOf, weekOn} from '../../../../../domain/schedule.js';
+import {space} from '../../../../assets/styles/index.js';
+import {useDraft, useFormat, useToday} from '../../../../hooks/index.js';
+import {workKeyOf} from '../../../../hooks/programmeWork/unsavedWork.js';
+import {useGetProgrammeQuery} from '../../../../store/programmes/api.js';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Notice,
+  Row,
+  Tag,
+} from '../../../../components/index.js';
+import VersionMenu from '../../../../components/VersionMenu/index.js';
+import WeekStrip from '../../../../components/WeekStrip/index.js';
 
 function phaseOf(programme, today) {
   if (today < programme.startDate)

@@ -8,9 +8,15 @@ import {
 } from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {firstNameOf} from '../../../domain/names.js';
-import {Button, Card, EmptyState, Menu, Sheet} from '../index.js';
-import TemplateList from '../TemplateList/index.js';
+import {firstNameOf} from '../../../../../domain/names.js';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Menu,
+  Sheet,
+} from '../../../../components/index.js';
+import TemplateList from '../../../../components/TemplateList/index.js';
 import CopySheet from './CopySheet.js';
 
 export default function WaysToStart({client, published, isFirst, onStart}) {

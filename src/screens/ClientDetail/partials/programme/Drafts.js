@@ -5,13 +5,13 @@ import {
 } from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useConfirm, useDraft, useFormat} from '../../hooks/index.js';
-import {useUnsavedProgrammes} from '../../hooks/programmeWork/useUnsavedProgrammes.js';
+import {useConfirm, useDraft, useFormat} from '../../../../hooks/index.js';
+import {useUnsavedProgrammes} from '../../../../hooks/programmeWork/useUnsavedProgrammes.js';
 import {
   useCancelScheduleMutation,
   useDeleteDraftMutation,
-} from '../../store/programmes/api.js';
-import {Card, ListRow, Menu, Tag} from '../index.js';
+} from '../../../../store/programmes/api.js';
+import {Card, ListRow, Menu, Tag} from '../../../../components/index.js';
 
 function DraftRow({
   draft: {id, clientId, title, version, scheduled, updatedAt},

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {matcherFor} from '../../../domain/search.js';
-import {useProgrammeWords} from '../../hooks/useProgrammeWords.js';
-import {useListClientsQuery} from '../../store/clients/api.js';
-import {useListProgrammesQuery} from '../../store/programmes/api.js';
+import {matcherFor} from '../../../../../domain/search.js';
+import {useProgrammeWords} from '../../../../hooks/useProgrammeWords.js';
+import {useListClientsQuery} from '../../../../store/clients/api.js';
+import {useListProgrammesQuery} from '../../../../store/programmes/api.js';
 import {
   Avatar,
   Button,
@@ -14,7 +14,7 @@ import {
   Sheet,
   SwitchRow,
   Text,
-} from '../index.js';
+} from '../../../../components/index.js';
 
 // Searching reaches the rest.
 const MOST_SHOWN = 30;
