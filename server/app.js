@@ -5,6 +5,7 @@ import {LIMITS} from '../domain/limits.js';
 import access from './plugins/access.js';
 import accessHistory from './plugins/accessHistory.js';
 import errors from './plugins/errors.js';
+import jsonBodies from './plugins/jsonBodies.js';
 import openapi from './plugins/openapi.js';
 import privateAnswers from './plugins/privateAnswers.js';
 import requestLimit from './plugins/requestLimit.js';
@@ -34,6 +35,7 @@ export async function buildApp(
   for (const plugin of [
     sockets,
     requestLog,
+    jsonBodies,
     schemas,
     errors,
     privateAnswers,

@@ -62,3 +62,11 @@ test('a body that is too large, or isn’t JSON, is told so', async () => {
   assert.equal(broken.status, 400);
   assert.match(broken.body.message, /JSON/);
 });
+
+test('an empty body with a JSON content type counts as no body', async () => {
+  const headers = {'content-type': 'application/json'};
+  const notNeeded = await pro.call('POST', '/rules/starter', '', headers);
+  assert.equal(notNeeded.status, 200);
+  const needed = await pro.call('POST', '/exercises', '', headers);
+  assert.deepEqual([needed.status, needed.body.code], [400, 'invalid']);
+});
