@@ -17,6 +17,12 @@ export const OUTCOMES = [
 
 /** The outcome of a record that holds what the wrong person entered. */
 export const DETACHED = 'detached';
+/** The outcome of a second invite's record that is kept for its clinic logs. */
+export const MERGED = 'merged';
+
+/** Whether another record has replaced this one, which then can't be restored. */
+export const isSuperseded = ({outcome}) =>
+  outcome === DETACHED || outcome === MERGED;
 
 export const MOST_CONDITIONS = 12;
 

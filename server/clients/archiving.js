@@ -1,7 +1,9 @@
-import {DETACHED} from '../../domain/clients/schema.js';
+import {isSuperseded} from '../../domain/clients/schema.js';
 import {addDays, dateIn} from '../../domain/dates.js';
 import {conflict} from '../errors.js';
 import {voidInvite} from '../invites/queries.js';
+import {cancelClientSchedules} from '../programmes/scheduling.js';
+import {requireWritable} from './access.js';
 import {changeRecord, updateClient} from './records.js';
 
 /** Nothing is due from today on. The outcome is null when no professional chose one. */
@@ -24,13 +26,17 @@ export const archiveClient = (outer, clientId, outcome = null) =>
 export const restoreClient = (outer, clientId) =>
   changeRecord(outer, clientId, async (services, client) => {
     if (client.status !== 'archived') return;
-    if (client.outcome === DETACHED) {
+    requireWritable(client);
+    if (isSuperseded(client)) {
       throw conflict(
-        'detached',
-        'This record holds what someone else entered, so it can’t be restored.',
+        client.outcome,
+        'Another record has replaced this one, so it can’t be restored.',
       );
     }
     const now = services.clock.now();
+    const today = dateIn(now, client.tz);
+    // Otherwise the next job would publish them, however old, over a newer programme.
+    await cancelClientSchedules(services, clientId, today);
     await updateClient(services, clientId, {
       status: client.userId ? 'active' : 'invited',
       archivedAt: null,
@@ -38,7 +44,7 @@ export const restoreClient = (outer, clientId) =>
     });
     await services.db
       .updateTable('clientBreaks')
-      .set({toDate: addDays(dateIn(now, client.tz), -1), endedAt: now})
+      .set({toDate: addDays(today, -1), endedAt: now})
       .where('clientId', '=', clientId)
       .where('toDate', 'is', null)
       .execute();

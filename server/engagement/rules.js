@@ -7,8 +7,8 @@ import {
   tidyRule,
 } from '../../domain/engagement/schema.js';
 import {STARTER_RULES} from '../../domain/engagement/starterRules.js';
+import {withUserLock} from '../accounts/users.js';
 import {prepared} from '../database/prepared.js';
-import {inTransaction} from '../database/transaction.js';
 import {forbidden, invalid, Refusal} from '../errors.js';
 import {selectRules} from './facts.js';
 
@@ -29,8 +29,6 @@ const findOwnRule = selectRules('r.pro_id = $1 and r.id = $2');
 const findInCare = prepared(
   'select from care_team where pro_id = $1 and client_id = any($2)',
 );
-const lockOwner = prepared('select from users where id = $1 for no key update');
-
 const setClients = prepared(`
   with dropped as (delete from rule_clients where rule_id = $1 and client_id <> all($2))
   insert into rule_clients select $1, unnest($2::uuid[]) on conflict do nothing`);
@@ -70,14 +68,8 @@ const rowOf = (rule) => ({
   forAll: rule.clientIds === 'all',
 });
 
-const changeRules = (outer, pro, change) =>
-  inTransaction(outer, async (services) => {
-    await lockOwner(services.db, pro.id);
-    return change(services);
-  });
-
 export const createRule = (outer, pro, fields) =>
-  changeRules(outer, pro, async (services) => {
+  withUserLock(outer, pro, async (services) => {
     const {db} = services;
     if ((await findRulesOf(db, pro.id)).length >= MOST_RULES) {
       throw new Refusal(
@@ -97,7 +89,7 @@ export const createRule = (outer, pro, fields) =>
   });
 
 export const updateRule = (outer, pro, id, changes) =>
-  changeRules(outer, pro, async (services) => {
+  withUserLock(outer, pro, async (services) => {
     const {db} = services;
     const rule = await ruleWith(
       services,
@@ -125,7 +117,7 @@ export const deleteRule = ({db}, pro, id) =>
 
 /** Adds a starter rule of each type that the professional has none of. */
 export const addStarterRules = (outer, pro) =>
-  changeRules(outer, pro, async (services) => {
+  withUserLock(outer, pro, async (services) => {
     const types = (await findRulesOf(services.db, pro.id)).map(
       ({type}) => type,
     );

@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {exerciseIdsOf} from '../../domain/programmes/content.js';
+import {listCareTeam} from '../clients/careTeam.js';
 import {findExercises} from '../exercises/queries.js';
 import {starterPicture} from '../exercises/starter/pictures.js';
 import {withStoredFile} from '../media/folder.js';
@@ -32,14 +33,7 @@ export async function loadHandoutFacts(services, {user, client}, id, version) {
   const programme = await chooseVersion(services, user, id, version);
   const [exercises, careTeam, pauses, account] = await Promise.all([
     findExercises(services, exerciseIdsOf(programme.workouts)),
-    db
-      .selectFrom('careTeam')
-      .innerJoin('users', 'users.id', 'careTeam.proId')
-      .select(['name', 'clinicName', 'clinicPhone'])
-      .where('clientId', '=', client.id)
-      .where('deletionRequestedAt', 'is', null)
-      .orderBy('addedAt')
-      .execute(),
+    listCareTeam(services, client.id),
     db
       .selectFrom('clientBreaks')
       .select(['fromDate as from', 'toDate as to'])

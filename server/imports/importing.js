@@ -4,7 +4,7 @@ import {
   ROW_LIMIT,
 } from '../../domain/clients/importing.js';
 import {LIMITS, sizeText} from '../../domain/limits.js';
-import {inTransaction} from '../database/transaction.js';
+import {withUserLock} from '../accounts/users.js';
 import {Refusal} from '../errors.js';
 import {queueInviteEmails} from '../invites/emailing.js';
 import {findOwnClients, inviteNewClients} from '../invites/issuing.js';
@@ -56,7 +56,7 @@ export async function previewImport(services, request) {
 
 /** Invites those who aren't clients yet, so a repeat adds nobody. */
 export const importClients = (outer, pro, {people, sendEmails}) =>
-  inTransaction(outer, async (services) => {
+  withUserLock(outer, pro, async (services) => {
     const rows = await plan(services, pro, people);
     const fresh = rows.filter(({result}) => result === 'new');
     if (fresh.length > 0) {

@@ -1,19 +1,16 @@
 import {DETACH_DAYS, mayDetach} from '../../domain/clients/invites.js';
 import {DETACHED} from '../../domain/clients/schema.js';
+import {withUserLock} from '../accounts/users.js';
 import {archiveClient} from '../clients/archiving.js';
 import {changeRecord, updateClient} from '../clients/records.js';
 import {conflict} from '../errors.js';
-import {handOnPrepared} from './handingOn.js';
 import {inviteClient} from './issuing.js';
+import {transferPreparedData} from './transfer.js';
 
-/**
- * For when the wrong person has joined. Their account goes, and the right person
- * is invited to a new record that has all that the care team prepared. What the
- * wrong person entered stays behind in the archive, neither lost nor shown to them.
- */
-export const detachAccount = (outer, pro, clientId, person) =>
-  changeRecord(outer, clientId, async (services, old) => {
-    if (!mayDetach(old, services.clock.now())) {
+/** Archives the record and deletes its account. Returns the record as it was. */
+const removeAccount = (outer, clientId) =>
+  changeRecord(outer, clientId, async (services, client) => {
+    if (!mayDetach(client, services.clock.now())) {
       throw conflict(
         'cannot_detach',
         `An account can be detached only in the ${DETACH_DAYS} days after it joins.`,
@@ -23,13 +20,26 @@ export const detachAccount = (outer, pro, clientId, person) =>
     await updateClient(services, clientId, {userId: null});
     await services.db
       .deleteFrom('users')
-      .where('id', '=', old.userId)
+      .where('id', '=', client.userId)
       .execute();
+    return client;
+  });
 
+/**
+ * For when the wrong person has joined. Their account goes, and the right person
+ * is invited to a new record that has all that the care team prepared. What the
+ * wrong person entered stays behind in the archive, neither lost nor shown to them.
+ */
+export const detachAccount = (outer, pro, clientId, person) =>
+  withUserLock(outer, pro, async (services) => {
+    const source = await removeAccount(services, clientId);
     const invite = await inviteClient(services, pro, person);
-    await changeRecord(services, invite.clientId, async (_, fresh) => {
-      await handOnPrepared(services, pro, old, fresh);
-      await updateClient(services, fresh.id, {stage: old.stage});
+    await changeRecord(services, invite.clientId, async (_, target) => {
+      await transferPreparedData(services, pro, source, target);
+      await updateClient(services, target.id, {
+        stage: source.stage,
+        leftOutOfRules: source.leftOutOfRules,
+      });
     });
     return invite;
   });

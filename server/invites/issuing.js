@@ -5,11 +5,11 @@ import {
   CODE_LENGTH,
   INVITE_DAYS,
 } from '../../domain/clients/invites.js';
-import {DETACHED, OWN_ADDRESS} from '../../domain/clients/schema.js';
+import {isSuperseded, OWN_ADDRESS} from '../../domain/clients/schema.js';
 import {addTime, DAY} from '../../domain/dates.js';
 import {fold} from '../../domain/search.js';
+import {withUserLock} from '../accounts/users.js';
 import {changeRecord, createClients, updateClient} from '../clients/records.js';
-import {inTransaction} from '../database/transaction.js';
 import {conflict, invalid} from '../errors.js';
 import {announceChange} from '../live/announce.js';
 import {recordAccess} from '../plugins/accessHistory.js';
@@ -41,30 +41,24 @@ async function issueCodes(services, pro, clientIds) {
     .onConflict((row) => row.column('code').doNothing())
     .returning('clientId')
     .execute();
-  const served = new Set(issued.map(({clientId}) => clientId));
-  const unlucky = clientIds.filter((id) => !served.has(id));
-  if (unlucky.length > 0) await issueCodes(services, pro, unlucky);
+  const issuedIds = new Set(issued.map(({clientId}) => clientId));
+  const collidedIds = clientIds.filter((id) => !issuedIds.has(id));
+  if (collidedIds.length > 0) await issueCodes(services, pro, collidedIds);
 }
 
 /**
- * The professional's clients who have any of these addresses. In a transaction
- * their other invites wait for it, so that no address gets two records.
+ * The professional's clients who have any of `emails`. Before adding a client,
+ * call it under `withUserLock`, so that no address gets two records.
  */
 export async function findOwnClients({db}, pro, emails) {
-  await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', pro.id)
-    .forNoKeyUpdate()
-    .execute();
-  return db
+  const clients = await db
     .selectFrom('careTeam')
     .innerJoin('clients', 'clients.id', 'careTeam.clientId')
-    .select(['id', 'name', 'email', 'status', 'deletionRequestedAt'])
+    .select(['id', 'name', 'email', 'status', 'outcome', 'deletionRequestedAt'])
     .where('proId', '=', pro.id)
     .where((row) => row('email', '=', row.fn.any(row.val(emails))))
-    .where('outcome', 'is distinct from', DETACHED)
     .execute();
+  return clients.filter((client) => !isSuperseded(client));
 }
 
 function addressTaken({id, name, status, deletionRequestedAt}) {
@@ -97,26 +91,33 @@ export async function inviteNewClients(services, pro, people) {
   return clientIds;
 }
 
-/** Voids the code and its links, and gives a new code for this name and address. */
-export const replaceInvite = (outer, pro, clientId, {name, email}) =>
-  changeRecord(outer, clientId, async (services, client) => {
-    if (client.status !== 'invited') throw addressTaken(client);
-    if (email === pro.email) throw invalid({email: OWN_ADDRESS});
-    const holders = await findOwnClients(services, pro, [email]);
-    const other = holders.find(({id}) => id !== clientId);
-    if (other) throw addressTaken(other);
-    await updateClient(services, clientId, {name, email});
-    await voidInvite(services, clientId);
-    await issueCodes(services, pro, [clientId]);
-    return findInviteOf(services, clientId);
-  });
+async function reissueInvite(services, pro, client, {name, email}) {
+  if (client.status !== 'invited') throw addressTaken(client);
+  if (email === pro.email) throw invalid({email: OWN_ADDRESS});
+  const matches = await findOwnClients(services, pro, [email]);
+  const otherClient = matches.find(({id}) => id !== client.id);
+  if (otherClient) throw addressTaken(otherClient);
+
+  await updateClient(services, client.id, {name, email});
+  await voidInvite(services, client.id);
+  await issueCodes(services, pro, [client.id]);
+  return findInviteOf(services, client.id);
+}
+
+/** Voids the code and its links, and returns a new invite for `person`. */
+export const replaceInvite = (outer, pro, clientId, person) =>
+  withUserLock(outer, pro, (services) =>
+    changeRecord(services, clientId, (_, client) =>
+      reissueInvite(services, pro, client, person),
+    ),
+  );
 
 /**
  * Inviting the same person again gives their invite, renewed if need be. The
  * answer never shows whether the address has an account with someone else.
  */
 export const inviteClient = (outer, pro, person) =>
-  inTransaction(outer, async (services) => {
+  withUserLock(outer, pro, async (services) => {
     if (person.email === pro.email) throw invalid({email: OWN_ADDRESS});
     const [known] = await findOwnClients(services, pro, [person.email]);
     if (!known) {

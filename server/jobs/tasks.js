@@ -10,7 +10,7 @@ import {
   sendWaitingPushes,
 } from '../notifications/pushes.js';
 import {eraseLeavers} from '../privacy/erasure.js';
-import {publishScheduled} from '../programmes/publishing.js';
+import {publishScheduled} from '../programmes/scheduling.js';
 import {unlockStalledJobs} from './queue.js';
 
 /**

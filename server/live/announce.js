@@ -27,3 +27,10 @@ export const announceChange = (services, ...clientIds) =>
     services,
     clientIds.map((clientId) => ({type: 'record.changed', clientId})),
   );
+
+/** Has every open app that shows these clients' threads fetch their members again. */
+export const announceThreadChange = (services, ...clientIds) =>
+  announce(
+    services,
+    clientIds.map((clientId) => ({type: 'thread.changed', clientId})),
+  );

@@ -2,7 +2,7 @@ import {dateIn} from '../../domain/dates.js';
 import {awayNoticeOn} from '../../domain/messages/thread.js';
 import {inTransaction} from '../database/transaction.js';
 import {invalid} from '../errors.js';
-import {announce} from '../live/announce.js';
+import {announceThreadChange} from '../live/announce.js';
 
 const NONE = {text: '', until: null};
 
@@ -34,9 +34,9 @@ export const saveAwayNotice = (outer, pro, given) =>
       .select('clientId')
       .where('proId', '=', pro.id)
       .execute();
-    await announce(
+    await announceThreadChange(
       services,
-      clients.map(({clientId}) => ({type: 'thread.changed', clientId})),
+      ...clients.map(({clientId}) => clientId),
     );
     return notice;
   });

@@ -1,3 +1,4 @@
+import {listCareTeam} from '../clients/careTeam.js';
 import {prepared} from '../database/prepared.js';
 import {conflict, forbidden} from '../errors.js';
 import {requireAttachablePhoto} from '../media/access.js';
@@ -5,7 +6,6 @@ import {postMessages} from './posting.js';
 import {findSentMessage} from './queries.js';
 
 const findLog = prepared('select from logs where id = $1 and client_id = $2');
-const findCareTeam = prepared('select from care_team where client_id = $1');
 
 async function requireSendable(services, user, client, {imageUrl, logId}) {
   const {db} = services;
@@ -14,7 +14,7 @@ async function requireSendable(services, user, client, {imageUrl, logId}) {
     throw forbidden();
   if (
     client.status === 'archived' &&
-    (await findCareTeam(db, client.id)).length === 0
+    (await listCareTeam(services, client.id)).length === 0
   ) {
     throw conflict('no_care_team', 'Nobody is on your care team to read this.');
   }

@@ -1,9 +1,11 @@
 import {endSessions} from '../accounts/sessions.js';
 import {archiveClient} from '../clients/archiving.js';
+import {listCareTeam} from '../clients/careTeam.js';
 import {changeRecord} from '../clients/records.js';
 import {inTransaction} from '../database/transaction.js';
 import {queueEmail} from '../mail/send.js';
 import {notify} from '../notifications/notify.js';
+import {cancelClientSchedules} from '../programmes/scheduling.js';
 import {revokeAccess} from '../teams/careTeams.js';
 import {leaveTeam} from '../teams/membership.js';
 import {deletionEmail} from './notices.js';
@@ -15,21 +17,11 @@ async function retireClient(services, {clientId}) {
 
 const leaveCareTeam = (outer, proId, clientId) =>
   changeRecord(outer, clientId, async (services, {status}) => {
-    const {db} = services;
     await revokeAccess(services, proId, [clientId]);
-    const colleague = await db
-      .selectFrom('careTeam')
-      .select('proId')
-      .where('clientId', '=', clientId)
-      .executeTakeFirst();
-    if (colleague) return;
+    const colleagues = await listCareTeam(services, clientId);
+    if (colleagues.length > 0) return;
 
-    // With no professional left, a scheduled programme must not be published.
-    await db
-      .updateTable('programmes')
-      .set({scheduled: null})
-      .where('clientId', '=', clientId)
-      .execute();
+    await cancelClientSchedules(services, clientId);
     if (status === 'archived') return;
     await archiveClient(services, clientId);
     await notify(services, [{kind: 'careEnded', clientId}]);

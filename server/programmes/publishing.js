@@ -1,14 +1,10 @@
-import {addDays, dateIn, latestOf} from '../../domain/dates.js';
+import {dateIn, latestOf} from '../../domain/dates.js';
 import {exerciseIdsOf, outlineOf} from '../../domain/programmes/content.js';
 import {publishProblems} from '../../domain/programmes/schema.js';
-import {lockClient} from '../clients/access.js';
 import {prepared} from '../database/prepared.js';
-import {inTransaction} from '../database/transaction.js';
 import {invalid} from '../errors.js';
-import {announceChange} from '../live/announce.js';
 import {postMessages} from '../messages/posting.js';
 import {notify} from '../notifications/notify.js';
-import {findProgramme} from './queries.js';
 
 const archiveOthers = prepared(`
   with archived as (
@@ -29,17 +25,15 @@ const insertPublication = prepared(`
       exercise_ids)
   values ($1, $2, $3, $4, $5, $6, $7, $8)`);
 
-const findScheduled = prepared(`
-  select p.id as programme_id, c.id, c.user_id, c.tz
-  from programmes p join clients c on c.id = p.client_id
-  where p.scheduled is not null and p.scheduled->>'startDate' <= $1
-    and c.status <> 'archived'
-  order by p.scheduled->>'startDate'`);
-
-const setScheduled = ({db}, id, scheduled) =>
+export const setScheduled = ({db}, id, scheduled) =>
   db.updateTable('programmes').set({scheduled}).where('id', '=', id).execute();
 
-async function publishNow(services, client, programme, {proId, message}) {
+export async function publishNow(
+  services,
+  client,
+  programme,
+  {proId, message},
+) {
   const {db, clock} = services;
   const {id, version} = programme;
   const now = clock.now();
@@ -87,45 +81,4 @@ export async function publishOrSchedule(
   const scheduled = {version, startDate, ...from};
   await setScheduled(services, id, scheduled);
   return {...programme, scheduled};
-}
-
-export const cancelSchedule = (outer, client, id) =>
-  inTransaction(outer, async (services) => {
-    await lockClient(services.db, client.id);
-    await setScheduled(services, id, null);
-    await announceChange(services, client.id);
-  });
-
-const publishIfDue = (outer, client, id) =>
-  inTransaction(outer, async (services) => {
-    await lockClient(services.db, client.id);
-    const scheduled = (await findProgramme(services, id))?.scheduled;
-    if (
-      !scheduled ||
-      scheduled.startDate > dateIn(services.clock.now(), client.tz)
-    )
-      return;
-    const programme = await findProgramme(services, id, {
-      version: scheduled.version,
-    });
-    await publishNow(services, client, programme, scheduled);
-    await announceChange(services, client.id);
-  });
-
-/** Publishes each waiting programme whose start date has come for its client. */
-export async function publishScheduled(services) {
-  const latestDateAnywhere = addDays(dateIn(services.clock.now(), 'UTC'), 1);
-  for (const {programmeId, ...client} of await findScheduled(
-    services.db,
-    latestDateAnywhere,
-  )) {
-    try {
-      await publishIfDue(services, client, programmeId);
-    } catch (err) {
-      services.log.error(
-        {err, programmeId},
-        'A programme waits for the next run to be published',
-      );
-    }
-  }
 }

@@ -7,9 +7,9 @@ import {
 import {byId, listOf, noContent, wholeList} from '../answers.js';
 import {careTeam, careTeamOrClient, clientAt, clientOf} from '../policies.js';
 import {programmeAnswer, programmeSummaryAnswer} from './answers.js';
-import {cancelSchedule} from './publishing.js';
 import {listProgrammes, readProgramme} from './queries.js';
 import {deleteDraft, saveProgramme} from './saving.js';
+import {cancelSchedule} from './scheduling.js';
 
 const tags = ['Programmes'];
 const programmeInPath = clientOf('programmes', 'params.id');
@@ -92,7 +92,10 @@ export default async function programmeRoutes(app) {
         summary:
           'Save the next version; 409 if someone saved since baseVersion',
         params: byId,
-        body: saveSchema.extend({baseVersion: versionNumber}),
+        body: saveSchema.extend({
+          baseVersion: versionNumber,
+          clientId: recordId.optional().describe('Must be the programme’s own'),
+        }),
         response: {200: programmeAnswer},
       },
     },

@@ -91,6 +91,7 @@ export const saveProgramme = (outer, pro, client, input) =>
   inTransaction(outer, async (services) => {
     const {
       id = randomUUID(),
+      clientId = client.id,
       baseVersion,
       publish,
       message,
@@ -98,6 +99,7 @@ export const saveProgramme = (outer, pro, client, input) =>
       startDate,
       weeks,
     } = input;
+    if (clientId !== client.id) throw forbidden();
     await lockClient(services.db, client.id);
     const latest = await findProgramme(services, id);
     if (latest && latest.clientId !== client.id) throw forbidden();

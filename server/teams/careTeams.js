@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import uniq from 'lodash/uniq.js';
 import {MAX_CARE_TEAM_SIZE} from '../../domain/teams/schema.js';
 import {requireWritable} from '../clients/access.js';
@@ -6,10 +5,15 @@ import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
 import {copyRules} from '../engagement/handOver.js';
 import {conflict, forbidden, Refusal} from '../errors.js';
-import {announce, announceChange, announceTo} from '../live/announce.js';
+import {
+  announceChange,
+  announceThreadChange,
+  announceTo,
+} from '../live/announce.js';
 import {queueEmail} from '../mail/send.js';
 import {notify} from '../notifications/notify.js';
 import {recordAccess} from '../plugins/accessHistory.js';
+import {removeScheduleAuthor} from '../programmes/scheduling.js';
 import {buildHandOverEmail} from './emails.js';
 import {lockTeammate} from './locks.js';
 
@@ -48,10 +52,7 @@ async function lockOwnClients({db}, pro, clientIds) {
 
 async function announceCareTeamChange(services, clientIds) {
   await announceChange(services, ...clientIds);
-  await announce(
-    services,
-    clientIds.map((clientId) => ({type: 'thread.changed', clientId})),
-  );
+  await announceThreadChange(services, ...clientIds);
 }
 
 const recordCareTeamChange = (services, pro, clientIds) =>
@@ -96,14 +97,7 @@ export async function revokeAccess(services, proId, clientIds) {
     .where('clientId', 'in', clientIds)
     .execute();
   await reassignInvites(db, proId, clientIds);
-  // A scheduled programme is still published, but no message is posted as `proId`.
-  await db
-    .updateTable('programmes')
-    .set({scheduled: sql`scheduled || '{"proId": null, "message": ""}'`})
-    .where('clientId', 'in', clientIds)
-    .where(sql`scheduled->>'proId'`, '=', proId)
-    .execute();
-
+  await removeScheduleAuthor(services, proId, clientIds);
   await announceCareTeamChange(services, clientIds);
   for (const clientId of clientIds)
     await announceTo(services, [proId], {type: 'record.removed', clientId});

@@ -1,15 +1,5 @@
-// To avoid deadlocks, transactions lock rows in this order: user, team, clients.
+import {lockUser} from '../accounts/users.js';
 import {forbidden} from '../errors.js';
-
-/** Locks the user's row and returns its current values. */
-export const lockUser = ({db}, userId) =>
-  db
-    .selectFrom('users')
-    .select(['id', 'name', 'email', 'teamId'])
-    .where('id', '=', userId)
-    .where('deletionRequestedAt', 'is', null)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(forbidden);
 
 /** Like lockUser, but throws 403 unless `teammateId` is another member of `pro`'s team. */
 export async function lockTeammate(services, pro, teammateId) {

@@ -1,8 +1,9 @@
+import {lockUser} from '../accounts/users.js';
 import {inTransaction} from '../database/transaction.js';
 import {conflict, forbidden} from '../errors.js';
 import {announceTo} from '../live/announce.js';
 import {removeFromSharedCareTeams} from './careTeams.js';
-import {lockTeam, lockTeammate, lockUser} from './locks.js';
+import {lockTeam, lockTeammate} from './locks.js';
 
 /** Oldest account first. */
 async function listMemberIds({db}, teamId) {

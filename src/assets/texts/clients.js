@@ -197,6 +197,7 @@ export default {
       stopped: 'Stopped attending',
       other: 'Another reason',
       detached: 'The wrong person joined',
+      merged: 'Merged into their existing record',
     },
     on: 'Archived on {{date}}',
     restore: 'Restore',

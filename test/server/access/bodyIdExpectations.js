@@ -95,7 +95,10 @@ export const BODY_ID_EXPECTATIONS = {
       `/programmes/${programme.id}`,
       editOf(programme, {sets: 4}),
     ],
-    foreignIds: foreignItem,
+    foreignIds: (records) => ({
+      ...foreignItem(records),
+      clientId: records.client.clientId,
+    }),
     ignoredFields: WORKOUT_KEYS,
   },
   'POST /rules': {

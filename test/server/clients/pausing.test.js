@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
 import {itemInWeek} from '../../../domain/doses.js';
 import {weekOn} from '../../../domain/schedule.js';
-import {addExercise, addProgramme, editOf} from '../../support/records.js';
+import {
+  addExercise,
+  addProgramme,
+  addTeam,
+  addToCareTeam,
+  editOf,
+} from '../../support/records.js';
 import {START, startServer} from '../../support/server.js';
 
 const server = await startServer();
@@ -79,6 +85,44 @@ test('the next phase waits as long as the present one', async () => {
     startDate: '2027-04-12',
   });
 });
+
+test('a scheduled message keeps its author when a colleague pauses the client', async () => {
+  const {pro, client, pause} = await inTraining();
+  const colleague = await server.addPro({name: 'Jonas Berg'});
+  await addTeam(pro, colleague);
+  await addToCareTeam(pro, client, colleague);
+  await addProgramme(pro, client, {
+    startDate: '2027-03-29',
+    publish: 'onStart',
+    message: 'Your next phase starts today.',
+  });
+  await colleague.post(pause, WEEKS_2_AND_3);
+  server.clock.moveTo('2027-04-12T09:00:00Z');
+  await server.runJobs();
+
+  const {items} = await client.get(`/threads/${client.threadId}/messages`);
+  assert.equal(items[0].senderId, pro.id);
+});
+
+for (const {restoredOn, expectedStatus} of [
+  {restoredOn: '2027-03-08', expectedStatus: 'published'},
+  {restoredOn: '2027-03-09', expectedStatus: 'draft'},
+]) {
+  test(`a programme scheduled for 8 March is ${expectedStatus} after a restore on ${restoredOn}`, async () => {
+    const {pro, client, seenBy} = await inTraining();
+    const recordUrl = `/clients/${client.clientId}`;
+    const nextPhase = await addProgramme(pro, client, {
+      startDate: '2027-03-08',
+      publish: 'onStart',
+    });
+    await pro.post(`${recordUrl}/archive`, {outcome: 'stopped'});
+    server.clock.moveTo(`${restoredOn}T09:00:00Z`);
+    await pro.post(`${recordUrl}/restore`);
+    await server.runJobs();
+
+    assert.equal((await seenBy(pro, nextPhase)).status, expectedStatus);
+  });
+}
 
 test('a pause can be ended early, and its days stay excused', async () => {
   const {pro, pause} = await inTraining();

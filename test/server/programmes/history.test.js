@@ -3,8 +3,8 @@ import {after, test} from 'node:test';
 import fc from 'fast-check';
 import {addDays, addTime, dateIn, HOUR} from '../../../domain/dates.js';
 import {daysOf} from '../../../domain/schedule.js';
-import {publishScheduled} from '../../../server/programmes/publishing.js';
 import {loadSchedule} from '../../../server/programmes/scheduleFacts.js';
+import {publishScheduled} from '../../../server/programmes/scheduling.js';
 import {holds} from '../../support/property.js';
 import {
   addExercise,

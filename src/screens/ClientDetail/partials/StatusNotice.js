@@ -5,7 +5,7 @@ import {
 } from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {erasureAt} from '../../../../domain/accounts/rules.js';
-import {DETACHED} from '../../../../domain/clients/schema.js';
+import {isSuperseded} from '../../../../domain/clients/schema.js';
 import {addDays} from '../../../../domain/dates.js';
 import {firstNameOf} from '../../../../domain/names.js';
 import {Notice} from '../../../components/index.js';
@@ -51,7 +51,7 @@ function Archived({id: clientId, tz, archivedAt, outcome}) {
       title={t('clients.archive.on', {date: format.date(archivedAt, 'short')})}
       message={outcome && t(`clients.archive.outcomes.${outcome}`)}
       action={
-        outcome !== DETACHED && {
+        !isSuperseded({outcome}) && {
           title: t('clients.archive.restore'),
           onPress: () => restoreClient({clientId}).unwrap(),
         }
