@@ -21,6 +21,11 @@ export const isTemporary = ({status}) =>
 export const endsSignIn = ({status, code}) =>
   status === 401 || code === 'account_deleted';
 
+/** For a background request that is retried: an outage or an ended session is expected. */
+export function logUnexpectedError(error) {
+  if (!isTemporary(error) && !endsSignIn(error)) console.error(error);
+}
+
 /** Whether the record is gone, or no longer this user's to see. */
 export const isOutOfReach = ({status}) => status === 403 || status === 404;
 

@@ -1,12 +1,5 @@
 import {endsSignIn, isTemporary, plainError} from './http.js';
-
-const FIRST_RETRY_MS = 1_000;
-const LONGEST_RETRY_MS = 30_000;
-
-/** Doubles each time, with jitter so that devices don't all return at once. */
-export const backoff = (failures) =>
-  Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) *
-  (0.75 + Math.random() / 4);
+import {getRetryDelay} from './retryDelay.js';
 
 const isRefusal = (error) =>
   error.code === 'file_gone' ||
@@ -21,7 +14,8 @@ const inOrder = (a, b) =>
  * two tabs are open), so the server must know a repeat by its id.
  *
  * `kinds` maps a kind to `{send, confirmed?, discarded?}`. Each is called with
- * the item and `context`; `confirmed` also gets what `send` returned.
+ * the item and `context`. `send` also gets an AbortSignal, which discarding the
+ * item aborts, and `confirmed` gets what `send` returned.
  * An item's status is waiting, sending, failed (tried again by itself) or
  * refused (kept with its `error` until the user retries or discards it).
  */
@@ -33,10 +27,11 @@ export function createOutbox({
   context,
   onChange,
   onError = console.error,
-  retryDelay = backoff,
+  retryDelay = getRetryDelay,
 }) {
   const prefix = `outbox/${ownerId}/`;
   const lanes = new Map();
+  const abortControllers = new Map();
   let items = [];
   let lastPosition = 0;
   let stopped = false;
@@ -77,17 +72,22 @@ export function createOutbox({
     }
     if (stopped) return false;
     mark(id, {status: 'sending'});
-    let answer;
+    const controller = new AbortController();
+    abortControllers.set(id, controller);
+    let response;
     try {
-      answer = await kinds[kind].send(item, context);
+      response = await kinds[kind].send(item, context, controller.signal);
     } catch (thrown) {
+      if (controller.signal.aborted) return true;
       const error = plainError(thrown);
       if (isRefusal(error)) await amend(id, {status: 'refused', error});
       else mark(id, {status: 'failed', error});
       return isRefusal(error);
+    } finally {
+      abortControllers.delete(id);
     }
     try {
-      if (!stopped) await kinds[kind].confirmed?.(item, context, answer);
+      if (!stopped) await kinds[kind].confirmed?.(item, context, response);
     } finally {
       await remove(id);
     }
@@ -161,6 +161,7 @@ export function createOutbox({
     async discard(id) {
       const item = find(id);
       if (!item) return;
+      abortControllers.get(id)?.abort();
       await remove(id);
       run(item.lane);
       await kinds[item.kind].discarded?.(item, context);

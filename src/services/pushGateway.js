@@ -1,4 +1,4 @@
-import {endsSignIn, isTemporary} from './http.js';
+import {logUnexpectedError} from './http.js';
 
 /**
  * The PushGateway. Stepwell ships none: an operator hands one half to the
@@ -45,9 +45,7 @@ export function keepTokenRegistered({device, http}) {
   function registerIf(isPossible) {
     if (!isPossible) return;
     running ??= register()
-      .catch((error) => {
-        if (!isTemporary(error) && !endsSignIn(error)) console.error(error);
-      })
+      .catch(logUnexpectedError)
       .finally(() => {
         running = null;
       });

@@ -1,92 +1,95 @@
 import {CLOSE_CODES, HEARTBEAT_MS} from '../../domain/messages/socket.js';
 import {HttpError} from './http.js';
-import {backoff} from './outbox.js';
+import {getRetryDelay} from './retryDelay.js';
 import {unreachable} from './transfers.js';
 
-const PATIENCE_MS = 10_000;
+const PONG_TIMEOUT_MS = 10_000;
 
 /**
  * One user's socket, which reconnects until it is stopped. `open` gives a
  * WebSocket. Nothing is replayed, so `onReady` must fetch what was missed.
- * `onDoubt` means that the sign-in may have ended.
+ * `onPossibleAuthFailure` means that the sign-in may have ended.
  */
 export function createSocket({
   open,
   userId,
   onFrame,
   onReady,
-  onDoubt,
-  retryDelay = backoff,
+  onPossibleAuthFailure,
+  retryDelay = getRetryDelay,
   heartbeatMs = HEARTBEAT_MS,
-  patienceMs = PATIENCE_MS,
+  pongTimeoutMs = PONG_TIMEOUT_MS,
 }) {
   const requests = new Map();
-  const unsent = [];
+  const queuedFrames = [];
   const readyWaiters = [];
-  let line = null;
+  let webSocket = null;
   let ready = false;
   let stopped = false;
-  let failures = 0;
-  let nextStep;
-  let deadline = null;
+  let failureCount = 0;
+  let checkTimer;
+  let pongTimer = null;
 
-  const write = (frame) => line.send(JSON.stringify(frame));
+  const write = (frame) => webSocket.send(JSON.stringify(frame));
 
-  function after(ms, step) {
-    clearTimeout(nextStep);
-    if (!stopped) nextStep = setTimeout(step, ms);
+  function scheduleCheck(delayMs) {
+    clearTimeout(checkTimer);
+    if (!stopped) checkTimer = setTimeout(check, delayMs);
   }
 
-  function stopWaiting() {
-    clearTimeout(deadline);
-    deadline = null;
+  function clearPongTimer() {
+    clearTimeout(pongTimer);
+    pongTimer = null;
   }
 
   function drop() {
-    if (line) {
-      line.onopen = line.onmessage = line.onclose = null;
-      line.close();
+    if (webSocket) {
+      webSocket.onopen = webSocket.onmessage = webSocket.onclose = null;
+      webSocket.close();
     }
-    line = null;
+    webSocket = null;
     ready = false;
-    stopWaiting();
+    clearPongTimer();
     requests.forEach(({reject}) => reject(unreachable()));
     requests.clear();
     readyWaiters.splice(0).forEach(({reject}) => reject(unreachable()));
-    after(retryDelay(failures++), check);
+    scheduleCheck(retryDelay(failureCount++));
   }
 
-  /** Connects if need be. A dead connection looks open, so only an answer counts. */
+  function connect() {
+    webSocket = open();
+    webSocket.onopen = () => write({type: 'ping'});
+    webSocket.onmessage = ({data}) => receive(JSON.parse(data));
+    // A close event follows every error event.
+    webSocket.onerror = () => {};
+    webSocket.onclose = ({code}) => {
+      // A rejected handshake exposes no status code.
+      if (!ready || code === CLOSE_CODES.signedOut) onPossibleAuthFailure();
+      drop();
+    };
+  }
+
+  /** Connects or pings. A dead connection looks open, so only a pong counts. */
   function check() {
     if (stopped) return;
-    deadline ??= setTimeout(drop, patienceMs);
+    pongTimer ??= setTimeout(drop, pongTimeoutMs);
     if (ready) write({type: 'ping'});
-    line ??= Object.assign(open(), {
-      onopen: () => write({type: 'ping'}),
-      onmessage: ({data}) => receive(JSON.parse(data)),
-      // A close follows every error.
-      onerror() {},
-      onclose({code}) {
-        // A refused handshake doesn't say why.
-        if (!ready || code === CLOSE_CODES.signedOut) onDoubt();
-        drop();
-      },
-    });
+    else if (!webSocket) connect();
   }
 
   function receivePong(pong) {
     // Browser tabs share one cookie, which may be someone else's by now.
     if (pong.userId !== userId) {
-      onDoubt();
+      onPossibleAuthFailure();
       drop();
       return;
     }
-    stopWaiting();
-    after(heartbeatMs, check);
+    clearPongTimer();
+    scheduleCheck(heartbeatMs);
     if (ready) return;
     ready = true;
-    failures = 0;
-    unsent.splice(0).forEach(write);
+    failureCount = 0;
+    queuedFrames.splice(0).forEach(write);
     requests.forEach(({frame}) => write(frame));
     readyWaiters.splice(0).forEach(({resolve}) => resolve());
     onReady();
@@ -108,7 +111,7 @@ export function createSocket({
     drop,
     /** For a frame that is worth nothing later. */
     send: (frame) => ready && write(frame),
-    sendWhenReady: (frame) => (ready ? write(frame) : unsent.push(frame)),
+    sendWhenReady: (frame) => (ready ? write(frame) : queuedFrames.push(frame)),
     /** Resolves to the server's answer, which names the frame's clientMsgId. */
     request: (frame) =>
       new Promise((resolve, reject) => {

@@ -21,7 +21,7 @@ async function connect(t, options) {
     userId: 'sam',
     onFrame: (frame) => events.emit(frame.type, frame),
     onReady: () => events.emit('ready'),
-    onDoubt: () => events.emit('doubt'),
+    onPossibleAuthFailure: () => {},
     retryDelay(failures) {
       retries.push(failures);
       events.emit('dropped');
@@ -47,7 +47,7 @@ test('what is sent while connecting waits for the connection', async (t) => {
 test('the heartbeat notices a silent connection, and retries back off until one works', async (t) => {
   const {echo, events, socket, retries} = await connect(t, {
     heartbeatMs: 5,
-    patienceMs: 200,
+    pongTimeoutMs: 200,
   });
   await once(events, 'ready');
   retries.length = 0;
@@ -63,15 +63,15 @@ test('the heartbeat notices a silent connection, and retries back off until one 
   assert.equal(retries.at(-1), 0);
 });
 
-test('a socket closed for signing out casts doubt on the sign-in', async (t) => {
-  const onDoubt = t.mock.fn();
-  const {echo, events} = await connect(t, {onDoubt});
+test('a socket closed for signing out reports a possible authentication failure', async (t) => {
+  const onPossibleAuthFailure = t.mock.fn();
+  const {echo, events} = await connect(t, {onPossibleAuthFailure});
   for (const code of [1001, CLOSE_CODES.signedOut]) {
     await once(events, 'ready');
     echo.hangUp(code);
     await once(events, 'dropped');
   }
-  assert.equal(onDoubt.mock.callCount(), 1);
+  assert.equal(onPossibleAuthFailure.mock.callCount(), 1);
 });
 
 test('nothing is sent on a socket that turns out to be someone else’s', async (t) => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {actAs} from '../../dev/server/people.js';
+import {requestCode, verifyCode} from '../../src/store/accounts/signIn.js';
 import {api, clientTag} from '../../src/store/api.js';
 import {selectLoadFailed} from '../../src/store/connection/slice.js';
 import {keepOffline} from '../../src/store/saved/keepOffline.js';
@@ -165,6 +166,17 @@ test('a sign-out made offline reaches the server at the next start', async (t) =
   assert.ok(signedOut(restarted.state()));
   assert.equal((await client.call('GET', '/me')).status, 401);
   assert.equal(await device.credentials.load(), null);
+});
+
+test('a sign-out made offline reaches the server when the next user signs in', async (t) => {
+  const {app, pro, client} = await clientApp(t);
+  const reconnect = cutNetwork(t);
+  await app.dispatch(signOut());
+  reconnect();
+
+  await app.dispatch(requestCode({email: pro.email}));
+  await app.dispatch(verifyCode(await server.inbox.codeFor(pro.email)));
+  assert.equal((await client.call('GET', '/me')).status, 401);
 });
 
 test('a deleted account leaves its notice for Welcome, and nothing on the device', async (t) => {

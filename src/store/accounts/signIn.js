@@ -1,5 +1,5 @@
 // Plain thunks, so that no token passes through RTK Query's cache.
-import {signIn} from '../session/thunks.js';
+import {flushPendingSignOut, signIn} from '../session/thunks.js';
 import {askDevice} from './passkeyPrompt.js';
 import {
   addressDropped,
@@ -18,16 +18,20 @@ const post =
   (_dispatch, _getState, {guestHttp}) =>
     guestHttp.request({url, method: 'POST', body});
 
+/** A POST that may start a session. */
 const postFromDevice =
   (url, body) =>
-  (dispatch, _, {device}) =>
-    dispatch(
+  async (dispatch, _, {device}) => {
+    // The new session's credentials replace those that a pending sign-out needs.
+    await dispatch(flushPendingSignOut());
+    return dispatch(
       post(url, {
         ...body,
         session: device.credentials.kind,
         deviceName: device.name,
       }),
     );
+  };
 
 const signInByEmail = (answer) => async (dispatch) => {
   await dispatch(signIn(answer));

@@ -7,10 +7,10 @@ const RETRY_EVERY_MS = 15_000;
 
 /**
  * Catches up with the server when the app returns to the foreground, when the
- * connection returns, and now and then while loading fails. Returns its stop.
+ * connection returns, and now and then while loading fails. Returns a cleanup function.
  */
 export const watchConnection = () => (dispatch, getState, services) =>
-  setupListeners(dispatch, (_, {onFocus}) => {
+  setupListeners(dispatch, (_, {onFocus, onFocusLost}) => {
     const catchUp = () => {
       dispatch(onFocus());
       dispatch(checkSession());
@@ -18,10 +18,10 @@ export const watchConnection = () => (dispatch, getState, services) =>
     };
     services.catchUp = catchUp;
 
-    const leaveForeground = services.device.foreground.subscribe(
-      (active) => active && catchUp(),
+    const unsubscribeForeground = services.device.foreground.subscribe(
+      (isActive) => (isActive ? catchUp() : dispatch(onFocusLost())),
     );
-    const leaveNetwork = services.device.network.subscribe((online) => {
+    const unsubscribeNetwork = services.device.network.subscribe((online) => {
       if (online === selectOnline(getState())) return;
       dispatch(onlineChanged(online));
       if (online) catchUp();
@@ -31,8 +31,8 @@ export const watchConnection = () => (dispatch, getState, services) =>
     }, RETRY_EVERY_MS);
 
     return () => {
-      leaveForeground();
-      leaveNetwork();
+      unsubscribeForeground();
+      unsubscribeNetwork();
       clearInterval(timer);
     };
   });

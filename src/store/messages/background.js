@@ -1,20 +1,39 @@
 import {messagesApi} from './api.js';
-import {goLive} from './live.js';
+import {startLiveUpdates} from './live.js';
 import {chatSlice, uploadChanged} from './slice.js';
 import {messageArrived} from './thunks.js';
 
-async function uploadPhoto(id, photo, {device, http, dispatch, socket}) {
-  // Otherwise each retry would upload the photo again while the socket is down.
-  await socket.waitUntilReady();
+/** Resolves to the photo's URL, or to undefined if `signal` aborts the upload. */
+async function uploadPhoto(id, photo, {device, http, dispatch}, signal) {
   try {
-    const {url} = await device.files.upload('/uploads', photo, {
+    const response = await device.files.upload('/uploads', photo, {
       headers: http.headers,
       onProgress: (progress) => dispatch(uploadChanged({id, progress})),
+      signal,
     });
-    return url;
+    return response?.url;
   } finally {
     dispatch(uploadChanged({id}));
   }
+}
+
+/** `payload` is `{threadId, text, photo?, quote?}`. */
+async function sendMessage({id, payload}, context, signal) {
+  const {threadId, text, photo, quote} = payload;
+  // Otherwise each retry would upload the photo again while the socket is down.
+  await context.socket.waitUntilReady();
+  const imageUrl = photo && (await uploadPhoto(id, photo, context, signal));
+  if (signal.aborted) throw new Error(`Message ${id} was discarded.`);
+
+  const {message} = await context.socket.request({
+    type: 'message.send',
+    threadId,
+    clientMsgId: id,
+    text,
+    imageUrl,
+    logId: quote?.logId,
+  });
+  return message;
 }
 
 const releasePhoto = ({payload: {photo}}, {device}) =>
@@ -23,19 +42,8 @@ const releasePhoto = ({payload: {photo}}, {device}) =>
 export default {
   slices: [chatSlice],
   outbox: {
-    /** Its payload is `{threadId, text, photo?, quote?}`. */
     message: {
-      async send({id, payload: {threadId, text, photo, quote}}, context) {
-        const {message} = await context.socket.request({
-          type: 'message.send',
-          threadId,
-          clientMsgId: id,
-          text,
-          imageUrl: photo && (await uploadPhoto(id, photo, context)),
-          logId: quote?.logId,
-        });
-        return message;
-      },
+      send: sendMessage,
       confirmed(item, context, message) {
         context.dispatch(messageArrived(context.user, message));
         return releasePhoto(item, context);
@@ -45,7 +53,7 @@ export default {
   },
   start(context) {
     const {dispatch, user} = context;
-    const stop = goLive(context);
+    const stop = startLiveUpdates(context);
     // Watching a client's one thread keeps it on the device, ready to open offline.
     const ownThread =
       user.threadId &&

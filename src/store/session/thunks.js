@@ -1,7 +1,11 @@
 import isEqual from 'lodash/isEqual.js';
 import texts from '../../assets/texts/common.js';
 import {createDrafts} from '../../services/drafts.js';
-import {createHttp, endsSignIn, isTemporary} from '../../services/http.js';
+import {
+  createHttp,
+  endsSignIn,
+  logUnexpectedError,
+} from '../../services/http.js';
 import {createOutbox} from '../../services/outbox.js';
 import {api} from '../api.js';
 import {slowCallChanged} from '../connection/slice.js';
@@ -102,15 +106,6 @@ export const signOut = () => async (dispatch) => {
   await dispatch(checkSession());
 };
 
-/** For calls that the next check repeats, so an outage needs no handling. */
-async function unlessUnreachable(call) {
-  try {
-    await call();
-  } catch (error) {
-    if (!isTemporary(error) && !endsSignIn(error)) console.error(error);
-  }
-}
-
 async function deliverSignOut(dispatch, getState, {device}) {
   const {credentials, serverUrl} = device;
   const userId = getState().session.leavingUserId;
@@ -129,6 +124,12 @@ async function deliverSignOut(dispatch, getState, {device}) {
   dispatch(signOutDelivered());
   await credentials.clear();
 }
+
+/** Sends the sign-out that failed earlier, if there is one. */
+export const flushPendingSignOut = () => async (dispatch, getState) => {
+  if (getState().session.leavingUserId)
+    await dispatch(deliverSignOut).catch(logUnexpectedError);
+};
 
 async function refreshUser(dispatch, getState, {http}) {
   const before = selectUser(getState());
@@ -149,14 +150,17 @@ async function adoptCookie(dispatch, _, services) {
 /** Brings the device and the server to agree on who is signed in. */
 export const checkSession =
   () =>
-  (dispatch, getState, {device}) =>
-    unlessUnreachable(async () => {
-      const {user, leavingUserId} = getState().session;
+  async (dispatch, getState, {device}) => {
+    const {user, leavingUserId} = getState().session;
+    try {
       if (user) await dispatch(refreshUser);
       else if (leavingUserId) await dispatch(deliverSignOut);
       else if (device.credentials.kind === 'cookie')
         await dispatch(adoptCookie);
-    });
+    } catch (error) {
+      logUnexpectedError(error);
+    }
+  };
 
 /** At start: a stored user is let in without waiting for the network. */
 export const restoreSession =

@@ -12,8 +12,8 @@ const sendsLogs = {
 };
 
 /** Starts the app's real store on a device, until the test ends. */
-export async function launch(t, device) {
-  const {store, close} = await openStore(device, [sendsLogs]);
+export async function launch(t, device, background = [sendsLogs]) {
+  const {store, close} = await openStore(device, background);
   t.after(close);
   return {
     close,
