@@ -14,7 +14,11 @@ import {lockClient} from '../clients/access.js';
 import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
 import {forbidden, invalid} from '../errors.js';
-import {announceChange} from '../live/announce.js';
+import {
+  announceChange,
+  buildAnnouncementSql,
+  buildChangeEvent,
+} from '../live/announce.js';
 import {raiseFlag} from './painFlags.js';
 import {readLog, requireLog, requireWorkout} from './queries.js';
 
@@ -28,7 +32,7 @@ const insertLog = prepared(`
     "completedAt" timestamptz, entries json, totals json, skips json, effort int, pain int,
     comment text, "inClinic" boolean)
   on conflict (id) do nothing
-  returning id`);
+  returning ${buildAnnouncementSql('logs.client_id', '$4::json')}`);
 
 /** Ties what was done to the items that were prescribed. */
 function matchToTargets(input, targets) {
@@ -85,9 +89,8 @@ export async function saveLog(outer, user, client, input) {
       JSON.stringify(log),
       inClinic ? user.id : null,
       now,
+      JSON.stringify(buildChangeEvent(client.id)),
     );
-    // Also for a repeat, in case the first try stopped just short of this.
-    await announceChange(services, client.id);
     if (!isNew)
       return {isNew: false, saved: await requireLog(services, client, log.id)};
     const flag = isHighPain(log.pain)

@@ -1,8 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
-import {announce} from '../live/announce.js';
+import {buildAnnouncementSql} from '../live/announce.js';
 import {notify} from '../notifications/notify.js';
+
+const NEW_MESSAGE_EVENT = `json_build_object(
+  'type', 'message.new', 'clientId', "clientId", 'messageId', numbered.id)`;
 
 // Every thread exists already. The upsert is how one statement can lock them in
 // a fixed order, so that two batches never deadlock.
@@ -42,11 +45,14 @@ const insertMessages = prepared(`
     select id, thread_id, seq, "senderId", "clientMsgId", text, "imageUrl", "logId", automated, $2
     from numbered
   )
-  select id, thread_id, seq, "clientId", "senderId", automated from numbered order by place`);
+  select id, thread_id, seq, "clientId", "senderId", automated,
+    ${buildAnnouncementSql('"clientId"', NEW_MESSAGE_EVENT)}
+  -- Sorted first, so that the events are announced in the messages' order.
+  from (select * from numbered order by place) numbered`);
 
 /**
  * Posts each `{clientId, senderId, text, automated?, id?, imageUrl?, logId?,
- * clientMsgId?}` with its live event and its notifications, in four statements
+ * clientMsgId?}` with its live event and its notifications, in three statements
  * however many there are. Returns each one's `{id, threadId, seq, clientId}`.
  */
 export async function postMessages(outer, messages) {
@@ -60,14 +66,6 @@ export async function postMessages(outer, messages) {
   return inTransaction(outer, async (services) => {
     const {db, clock} = services;
     const posted = await insertMessages(db, JSON.stringify(rows), clock.now());
-    await announce(
-      services,
-      posted.map(({id, clientId}) => ({
-        type: 'message.new',
-        clientId,
-        messageId: id,
-      })),
-    );
     await notify(
       services,
       posted.map(({automated, clientId, senderId, seq}) => ({

@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import plugin from 'fastify-plugin';
+import helmet from 'helmet';
 import {Refusal} from '../errors.js';
 
 const SELF = "'self'";
@@ -27,7 +27,8 @@ const contentPolicy = (publicUrl) => ({
 /** Adds HSTS and the content policy, and refuses whatever didn't come by TLS. */
 export default plugin(async function tlsOnly(app) {
   const {publicUrl} = app.services.settings;
-  await app.register(helmet, {
+  // @fastify/helmet would parse these options again for each request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: contentPolicy(publicUrl),
@@ -36,6 +37,9 @@ export default plugin(async function tlsOnly(app) {
     referrerPolicy: {policy: 'strict-origin'},
     xFrameOptions: {action: 'deny'},
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
 
   app.addHook('onRequest', async ({protocol, routeOptions}) => {
     // A proxy's own health probe has nothing to hide.

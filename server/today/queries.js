@@ -1,6 +1,6 @@
+import uniqBy from 'lodash/uniqBy.js';
 import {addDays, addTime, dateIn, DAY} from '../../domain/dates.js';
 import {CORRECTION_DAYS} from '../../domain/logs/corrections.js';
-import {exerciseIdsOf} from '../../domain/programmes/content.js';
 import {packVersion, versionsToHold} from '../../domain/today/versions.js';
 import {prepared} from '../database/prepared.js';
 import {LOG_COLUMNS} from '../logs/queries.js';
@@ -44,23 +44,25 @@ const findSchedule = prepared(`
 
 const findRecentLogs = prepared(`
   select ${LOG_COLUMNS} from (
-    select *, row_number() over (partition by group_id order by completed_at desc) as place
+    select *, row_number() over (partition by group_id order by completed_at desc) as group_rank
     from (select * from logs where client_id = $1 order by completed_at desc limit 60) latest
   ) l
-  where l.completed_at >= $2 or l.place = 1
+  where l.completed_at >= $2 or l.group_rank = 1
   order by l.completed_at desc`);
 
 const findVersions = prepared(`
   select v.programme_id, v.version, v.title, v.start_date, v.weeks, v.workouts,
-    (select name from users where id = v.saved_by and deletion_requested_at is null) as author_name
-  from unnest($1::uuid[], $2::int[]) wanted (programme_id, version),
+    (select name from users where id = v.saved_by and deletion_requested_at is null) as author_name,
+    (select coalesce(json_agg(e order by array_position(p.exercise_ids, e.id)), '[]') from (
+      select id, instructions, media_url as "mediaUrl", media_type as "mediaType", equipment
+      from exercises where id = any(p.exercise_ids)) e) as exercises
+  from unnest($1::uuid[], $2::int[]) requested (programme_id, version),
   lateral (
     select * from programme_versions
-    where programme_id = wanted.programme_id and version = wanted.version limit 1) v`);
-
-const findExercises = prepared(`
-  select id, instructions, media_url, media_type, equipment from exercises
-  where id = any($1) order by array_position($1, id)`);
+    where programme_id = requested.programme_id and version = requested.version limit 1) v,
+  lateral (
+    select exercise_ids from publications
+    where programme_id = v.programme_id and version = v.version limit 1) p`);
 
 /** All that a device needs to show and log a client's days without a connection. */
 export async function readPlan({db, clock}, {id, tz}, otherDate) {
@@ -77,14 +79,13 @@ export async function readPlan({db, clock}, {id, tz}, otherDate) {
     held.map(({programmeId}) => programmeId),
     held.map(({version}) => version),
   );
-  const exercises = await findExercises(
-    db,
-    exerciseIdsOf(versions.flatMap(({workouts}) => workouts)),
-  );
   return {
     ...schedule,
     recentLogs,
     versions: versions.map(packVersion),
-    exercises,
+    exercises: uniqBy(
+      versions.flatMap(({exercises}) => exercises),
+      'id',
+    ),
   };
 }

@@ -7,6 +7,7 @@ import {postMessages} from '../../../server/messages/posting.js';
 import {unreadCount} from '../../../server/messages/unread.js';
 import {addProgramme} from '../../support/records.js';
 import {startServer} from '../../support/server.js';
+import {connect} from '../../support/sockets.js';
 
 const server = await startServer();
 after(() => server.stop());
@@ -50,6 +51,18 @@ test('batches posted at the same time number each thread without gaps', async ()
       range(16, 0),
     );
   }
+});
+
+test('one batch’s messages reach a socket in their thread’s order', async () => {
+  const pro = await server.addPro();
+  const client = await server.addClient(pro);
+  const {next} = await connect(server.url, client);
+  await postMessages(
+    server.services,
+    ['a', 'b', 'c'].map((text) => from(pro, client, text)),
+  );
+  for (const expectedSeq of [1, 2, 3])
+    assert.equal((await next('message.new')).message.seq, expectedSeq);
 });
 
 test('an automated message is unread for the client only, and answers nothing', async () => {
