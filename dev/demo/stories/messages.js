@@ -37,6 +37,7 @@ const CONVERSATIONS = {
       {quotes: true},
     ],
     [6, '13:15', 'sam', 'Will do. I’ll use the bottom stair at home.'],
+    [6, '13:30', 'maya', 'Perfect. Keep a hand on the rail.'],
     [
       0,
       '07:42',
