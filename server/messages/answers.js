@@ -29,7 +29,6 @@ export const threadSummaryAnswer = z.object({
   clientStatus: z.string(),
   memberIds: z.array(z.string()),
   unreadCount: z.number(),
-  lastWrittenAt: z.string().nullable().describe('Ignores automated messages'),
   lastMessage: messageAnswer
     .omit({id: true, threadId: true, clientMsgId: true, quote: true})
     .nullable()

@@ -15,14 +15,13 @@ const summaries = (role, condition) => `
     case when m.seq is not null then json_build_object(
       'seq', m.seq, 'senderId', m.sender_id, 'senderName', ${shownName('m.sender_id')},
       'text', left(m.text, ${PREVIEW_LENGTH}), 'imageUrl', m.image_url,
-      'automated', m.automated, 'sentAt', iso(m.sent_at)) end as last_message,
-    greatest(t.last_client_message_at, t.last_pro_message_at) as last_written_at
+      'automated', m.automated, 'sentAt', iso(m.sent_at)) end as last_message
   from clients c
   join threads t on t.client_id = c.id
   left join lateral (
     select * from messages where thread_id = t.id and seq = t.last_seq limit 1) m on true
   where ${condition}
-  order by last_written_at desc nulls last, c.name`;
+  order by greatest(t.last_client_message_at, t.last_pro_message_at) desc nulls last, c.name`;
 
 const THEIRS = {
   client: 'c.user_id = $1',

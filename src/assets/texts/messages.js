@@ -8,6 +8,7 @@ export default {
   sayHello: 'Say hello',
   hello: 'Hello {{name}}! ',
   helloTeam: 'Hello! ',
+  sections: {unread: 'Unread', recent: 'Recent'},
   noMessages: 'No messages yet',
   empty: {
     client:

@@ -45,7 +45,6 @@ export const messageArrived = (user, message) => (dispatch) => {
     amendListed(message.threadId, (listed) =>
       ifNext(listed.lastMessage, () => {
         listed.lastMessage = message;
-        if (!message.automated) listed.lastWrittenAt = message.sentAt;
         if (isUnreadFor(user, message)) listed.unreadCount += 1;
       }),
     ),

@@ -40,16 +40,14 @@ export default function ThreadList({threads, search, header, onRefresh}) {
       threads.filter(({clientName}) => matches(clientName)),
       'lastMessage',
     );
+    // Unread threads come first, so that automatic reminders can't displace them.
+    const [unread, read] = partition(
+      orderBy(started, 'lastMessage.sentAt', 'desc'),
+      'unreadCount',
+    );
     return [
-      // A morning's automatic reminders don't bury what people wrote.
-      {
-        key: 'started',
-        data: orderBy(
-          started,
-          ({lastWrittenAt}) => lastWrittenAt ?? '',
-          'desc',
-        ),
-      },
+      {key: 'unread', title: t('messages.sections.unread'), data: unread},
+      {key: 'read', title: t('messages.sections.recent'), data: read},
       {
         key: 'silent',
         title: t('messages.noMessages'),
