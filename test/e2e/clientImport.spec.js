@@ -1,6 +1,6 @@
 import {DESK, expect, test} from '../support/browser.js';
 import {uniqueEmail} from '../support/server.js';
-import {press} from '../support/signInSteps.js';
+import {clickButton} from '../support/signInSteps.js';
 
 let pro, page, email;
 test.beforeEach(async ({server, open}) => {
@@ -11,7 +11,7 @@ test.beforeEach(async ({server, open}) => {
 
 async function uploadCsv(lines) {
   const fileChooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
+  await clickButton(page, 'Choose a file');
   await (
     await fileChooser
   ).setFiles({
@@ -43,7 +43,7 @@ test('the preview names an invalid row and saves nothing', async () => {
 test('an import adds clients and emails their invites', async ({server}) => {
   await uploadCsv(['Name,Email', `Tomás Ferreira,${email}`]);
   await page.getByRole('switch', {name: 'Email each'}).click();
-  await press(page, 'Add 1 client');
+  await clickButton(page, 'Add 1 client');
 
   await expect(page.getByRole('button', {name: 'Tomás'})).toBeVisible();
   await server.runJobs();

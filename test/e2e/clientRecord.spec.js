@@ -3,7 +3,7 @@ import {DESK, expect, test} from '../support/browser.js';
 import {pressDialogButton, selectMenuItem} from '../support/menuSteps.js';
 import {addProgramme} from '../support/records.js';
 import {MONDAY} from '../support/server.js';
-import {press, type} from '../support/signInSteps.js';
+import {clickButton, fillField} from '../support/signInSteps.js';
 
 let pro, client, recordPath;
 test.beforeEach(async ({server}) => {
@@ -17,14 +17,14 @@ test('a condition is chosen from the built-in list or typed', async ({
 }) => {
   const page = await open(pro, `${recordPath}/details`, {viewport: DESK});
 
-  await press(page, 'Add a condition');
+  await clickButton(page, 'Add a condition');
   await page.getByRole('searchbox', {name: 'ICD-10'}).fill('ankle sprain');
-  await press(page, 'Sprain, left ankle');
-  await press(page, 'Add a condition');
-  await press(page, 'Type your own');
-  await type(page, 'Title', 'Turf toe');
+  await clickButton(page, 'Sprain, left ankle');
+  await clickButton(page, 'Add a condition');
+  await clickButton(page, 'Type your own');
+  await fillField(page, 'Title', 'Turf toe');
   await pressDialogButton(page, 'Add');
-  await press(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect(page).toHaveURL(recordPath);
   await expect(page.getByText('S93.402D · Sprain, left ankle')).toBeVisible();
@@ -35,7 +35,7 @@ test('the injury date shows as a week number', async ({open}) => {
   const page = await open(pro, `${recordPath}/details`);
 
   await page.getByLabel('Date of injury').fill(addDays(MONDAY, -36));
-  await press(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByText('Week 6 after injury')).toBeVisible();
 });
 
@@ -44,9 +44,9 @@ test('an invalid phone number shows a field error and keeps the other input', as
 }) => {
   const page = await open(pro, `${recordPath}/details`);
 
-  await type(page, 'Goals', 'Play a full match');
-  await type(page, 'Phone number', 'ask');
-  await press(page, 'Save');
+  await fillField(page, 'Goals', 'Play a full match');
+  await fillField(page, 'Phone number', 'ask');
+  await clickButton(page, 'Save');
   await expect(page.getByText(/Enter a phone number/)).toBeVisible();
   await expect(page.getByRole('textbox', {name: 'Goals'})).toHaveValue(
     'Play a full match',
@@ -56,10 +56,10 @@ test('an invalid phone number shows a field error and keeps the other input', as
 test('a stage change is added to the stage history', async ({open}) => {
   const page = await open(pro, recordPath);
 
-  await press(page, 'Change stage');
+  await clickButton(page, 'Change stage');
   await page.getByRole('combobox', {name: 'Stage'}).selectOption('Performance');
   await pressDialogButton(page, 'Save');
-  await press(page, 'Stage: Performance');
+  await clickButton(page, 'Stage: Performance');
   await expect(page.getByRole('dialog')).toContainText(
     /Performance.*1 Mar.* · Maya Chen/,
   );
@@ -92,7 +92,7 @@ test('a pause can be ended early', async ({open}) => {
   await pro.post(`/${recordPath}/pause`, {from: MONDAY, to: '2027-03-14'});
   const page = await open(pro, recordPath);
 
-  await press(page, 'End pause');
+  await clickButton(page, 'End pause');
   await pressDialogButton(page, 'End pause');
   await expect(page.getByText(/Paused until/)).toHaveCount(0);
 });
@@ -112,10 +112,10 @@ test('inviting an archived address offers Restore', async ({open}) => {
   await pro.post(`/${recordPath}/archive`, {outcome: 'goals_met'});
   const page = await open(pro, 'invite');
 
-  await type(page, 'Name', 'Sam');
-  await type(page, 'Email', client.email);
-  await press(page, 'Create invite');
-  await press(page, 'Restore');
+  await fillField(page, 'Name', 'Sam');
+  await fillField(page, 'Email', client.email);
+  await clickButton(page, 'Create invite');
+  await clickButton(page, 'Restore');
 
   await expect(page).toHaveURL(recordPath);
   expect((await pro.get(`/${recordPath}`)).status).toBe('active');
@@ -130,6 +130,6 @@ test('after a deletion request the record is read-only and can be exported', asy
   await expect(page.getByText(/erased on 29 March 2027/)).toBeVisible();
   await expect(page.getByRole('button', {name: 'Change stage'})).toBeHidden();
   const download = page.waitForEvent('download');
-  await press(page, 'Export');
+  await clickButton(page, 'Export');
   expect((await download).suggestedFilename()).toMatch(/\.zip$/);
 });

@@ -1,7 +1,7 @@
 import {expect, test} from '../support/browser.js';
 import {selectMenuItem} from '../support/menuSteps.js';
 import {uniqueEmail} from '../support/server.js';
-import {press, type} from '../support/signInSteps.js';
+import {clickButton, fillField} from '../support/signInSteps.js';
 
 const getInviteCode = (page) => page.getByRole('group', {name: 'Invite code'});
 
@@ -19,11 +19,11 @@ test('a new invite shows a code that can be copied', async ({open}) => {
   });
   await expect(page.getByText('No clients yet')).toBeVisible();
 
-  await press(page, 'Invite');
-  await type(page, 'Name', 'Sam Rivera');
-  await type(page, 'Email', uniqueEmail());
-  await press(page, 'Create invite');
-  await press(page, 'Copy');
+  await clickButton(page, 'Invite');
+  await fillField(page, 'Name', 'Sam Rivera');
+  await fillField(page, 'Email', uniqueEmail());
+  await clickButton(page, 'Create invite');
+  await clickButton(page, 'Copy');
 
   await expect(page.getByText('Code copied')).toBeVisible();
   const clipboardText = await page.evaluate(() =>
@@ -35,9 +35,9 @@ test('a new invite shows a code that can be copied', async ({open}) => {
 test('an invalid address shows a field error', async ({open}) => {
   const page = await open(pro, 'invite');
 
-  await type(page, 'Name', 'Sam Rivera');
-  await type(page, 'Email', 'sam@example');
-  await press(page, 'Create invite');
+  await fillField(page, 'Name', 'Sam Rivera');
+  await fillField(page, 'Email', 'sam@example');
+  await clickButton(page, 'Create invite');
   await expect(page.getByText(/such as name@example.com/)).toBeVisible();
 });
 
@@ -46,7 +46,7 @@ test('an invite is emailed only on request', async ({server, open}) => {
   const page = await open(pro, `clients/${invite.clientId}`);
   expect(server.inbox.mailTo(invite.email)).toHaveLength(0);
 
-  await press(page, 'Email it');
+  await clickButton(page, 'Email it');
   await expect(page.getByRole('button', {name: 'Resend email'})).toBeVisible();
   expect(server.inbox.mailTo(invite.email)).toHaveLength(1);
 });
@@ -56,7 +56,7 @@ test('revoking an invite removes its code', async ({open}) => {
   const page = await open(pro, `clients/${invite.clientId}`);
 
   await selectMenuItem(page, 'Invite options', 'Revoke invite');
-  await press(page, 'Revoke');
+  await clickButton(page, 'Revoke');
   await expect(page.getByText('Sam needs a new code')).toBeVisible();
   await expect(getInviteCode(page)).toBeHidden();
 });
@@ -66,8 +66,8 @@ test('correcting the address replaces the code', async ({open}) => {
   const page = await open(pro, `clients/${invite.clientId}`);
 
   await selectMenuItem(page, 'Invite options', 'Correct name or address');
-  await type(page, 'Email', uniqueEmail());
-  await press(page, 'Save and get a new code');
+  await fillField(page, 'Email', uniqueEmail());
+  await clickButton(page, 'Save and get a new code');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getInviteCode(page)).not.toHaveText(invite.code);
 });
@@ -80,8 +80,8 @@ test('detaching the wrong account issues a new invite', async ({
   const page = await open(pro, `clients/${client.clientId}`);
 
   await selectMenuItem(page, 'Client options', 'The wrong person joined');
-  await type(page, 'Email', uniqueEmail());
-  await press(page, 'Detach and invite again');
+  await fillField(page, 'Email', uniqueEmail());
+  await clickButton(page, 'Detach and invite again');
   await expect(getInviteCode(page)).toBeVisible();
 });
 
@@ -95,7 +95,7 @@ test('a client is asked before a second professional sees their history', async 
 
   const page = await open(client, 'today');
   await expect(page.getByText(/Jonas Berg will see .* thread/)).toBeVisible();
-  await press(page, 'Accept');
+  await clickButton(page, 'Accept');
 
   await expect(page.getByText('is now on your care team')).toBeVisible();
   const {careTeam} = await secondPro.get(`/clients/${client.clientId}`);

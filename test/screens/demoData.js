@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import {CLIENTS, PROS} from '../../dev/demo/cast.js';
 import {seedDemo} from '../../dev/demo/seed.js';
 import {actAs} from '../../dev/server/people.js';
@@ -46,7 +47,9 @@ async function addLongNameUsers(server) {
   return {longNamePro, longNameClient};
 }
 
-async function findRecordIds({maya, sam, clara}) {
+/** The values of the `:name` parameters in screen paths, for a demo clinic seeded on `date`. */
+export async function findPathParams(users, date) {
+  const {maya, sam, clara} = users;
   const getFirstItem = async (user, url) => (await user.get(url)).items[0];
   const getProgramme = async ({clientId}) => {
     const {items} = await maya.get(`/programmes?clientId=${clientId}`);
@@ -54,9 +57,10 @@ async function findRecordIds({maya, sam, clara}) {
     return maya.get(`/programmes/${id}`);
   };
   const clients = (await maya.get('/clients')).items;
-  const [dueWorkout] = workoutsOn(await getProgramme(clara), DEMO_DATE);
+  const [dueWorkout] = workoutsOn(await getProgramme(clara), date);
   return {
-    date: DEMO_DATE,
+    ...mapValues(users, 'clientId'),
+    date,
     workoutId: dueWorkout.id,
     programmeId: (await getProgramme(sam)).id,
     invitedId: clients.find(({status}) => status === 'invited').id,
@@ -70,10 +74,7 @@ async function findRecordIds({maya, sam, clara}) {
   };
 }
 
-/**
- * Seeds the demo clinic and some edge-case accounts. Returns the signed-in
- * users by key, and the values of the `:name` parameters in screen paths.
- */
+/** Seeds the demo clinic and some edge-case accounts, and signs everyone in. */
 export async function seedScreenData(server) {
   server.clock.moveTo(DEMO_TIME);
   await seedDemo(server.app, 'UTC');
@@ -82,8 +83,5 @@ export async function seedScreenData(server) {
     ...(await addLongNameUsers(server)),
     newPro: await server.addPro({name: 'Robin Hale'}),
   };
-  const pathParams = await findRecordIds(users);
-  for (const [key, user] of Object.entries(users))
-    pathParams[key] = user.clientId;
-  return {users, pathParams};
+  return {users, pathParams: await findPathParams(users, DEMO_DATE)};
 }

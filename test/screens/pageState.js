@@ -12,7 +12,7 @@ export const DISPLAYS = {
 };
 
 /** Waits until no skeleton shows and the markup has stopped changing. */
-async function waitUntilIdle(page, {network}) {
+export async function waitUntilIdle(page, {network}) {
   let previousMarkup;
   await expect(async () => {
     const markup = await page.locator('body').innerHTML();

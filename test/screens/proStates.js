@@ -4,7 +4,7 @@ const EDITOR_PATH = 'clients/:sam/programmes/:programmeId';
 const states = {
   clients: {path: 'clients'},
   'clients-empty': {user: 'newPro', path: 'clients'},
-  'clients-invited': {path: 'clients', steps: [{radio: /^Invited/}]},
+  'clients-invited': {path: 'clients', steps: [{button: /^Invited/}]},
   'clients-loading': {path: 'clients', network: 'pending'},
   'clients-error': {path: 'clients', network: 'failing'},
   'clients-offline': {path: 'clients', network: 'offline'},
