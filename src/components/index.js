@@ -17,6 +17,7 @@ export {default as ProgressRing} from './common/ProgressRing.js';
 export {default as QueryState} from './common/QueryState.js';
 export {default as Section} from './common/Section.js';
 export {default as Skeleton} from './common/Skeleton.js';
+export {default as StatTile} from './common/StatTile.js';
 export {default as Tag} from './common/Tag.js';
 export {default as Text} from './common/Text.js';
 export {default as Touchable} from './common/Touchable.js';

@@ -10,10 +10,9 @@ import {
   mdiTrendingUp,
 } from '@mdi/js';
 import {useTranslation} from 'react-i18next';
-import {dateIn, daysBetween} from '../../domain/dates.js';
+import {dateIn} from '../../domain/dates.js';
 import {firstNameOf} from '../../domain/names.js';
 import {useFormat} from './useFormat.js';
-import {useToday} from './useToday.js';
 
 const REASON_LOOKS = {
   pain_flag: {tone: 'bad', icon: mdiFlag},
@@ -27,26 +26,17 @@ const REASON_LOOKS = {
   no_programme: {tone: 'info', icon: mdiCalendarPlusOutline},
 };
 
-const NEAR_DAYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
-
 /** What the list and the record both say about a client, in the client's zone. */
 export function useClientWords({name, tz, adherence}) {
   const {t} = useTranslation();
   const format = useFormat(tz);
-  const today = useToday(tz);
-
-  // Inside a sentence "today" has no capital, and "Monday" keeps its own.
-  function dayInSentence(date) {
-    const near = NEAR_DAYS[daysBetween(today, date)];
-    return near ? t(`clients.attention.${near}`) : format.day(date);
-  }
 
   /** An attention reason's tone and icon, and `say(part)` for each of its texts. */
   function reason({type, at, date = at && dateIn(at, tz), ...details}) {
     const values = {
       ...details,
       firstName: firstNameOf(name),
-      day: date && dayInSentence(date),
+      day: date && format.day(date, {midSentence: true}),
       moment: at && format.dayTime(at),
     };
     return {

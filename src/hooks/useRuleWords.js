@@ -2,7 +2,7 @@ import {mdiAlarm, mdiFire, mdiHeartPulse, mdiSleep} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from './useFormat.js';
 
-const ICONS = {
+export const RULE_ICONS = {
   inactivity: mdiSleep,
   due_reminder: mdiAlarm,
   streak_praise: mdiFire,
@@ -25,7 +25,7 @@ export function useRuleWords() {
   }
 
   return (rule) => ({
-    icon: ICONS[rule.type],
+    icon: RULE_ICONS[rule.type],
     when: t(`engagement.types.${rule.type}.when`, {
       count: rule.thresholdDays ?? undefined,
     }),

@@ -37,7 +37,7 @@ export default function Frame({siteMap, state, children}) {
           onOpen={(name) => openTab(root, name)}
         />
       )}
-      {tab?.paneHint && (
+      {tab?.paneScreen && (
         <ListPane
           key={tab.name}
           siteMap={siteMap}

@@ -1,7 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import {EmptyState, Screen, useTabNavigator} from '../components/index.js';
+import {useTabNavigator} from '../components/index.js';
 import {useWide} from '../hooks/index.js';
 import RouteScreen from './RouteScreen.js';
 
@@ -9,16 +9,6 @@ const Tab = createBottomTabNavigator();
 
 // A browser's Back retraces every step; Android's returns to the first tab.
 const BACK_BEHAVIOUR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
-
-/** What stands beside a list pane until something in it is opened. */
-function NothingOpen({tab}) {
-  const {t} = useTranslation();
-  return (
-    <Screen header={null}>
-      <EmptyState icon={tab.icon} title={t(tab.paneHint)} />
-    </Screen>
-  );
-}
 
 export default function Tabs({tabs}) {
   const {t} = useTranslation();
@@ -40,13 +30,13 @@ export default function Tabs({tabs}) {
             name={name}
             options={{title, tabBarLabel: title, icon, useBadge}}
           >
-            {(props) =>
-              wide && tab.paneHint ? (
-                <NothingOpen tab={tab} />
-              ) : (
-                <RouteScreen {...props} kind="tab" load={tab.screen} />
-              )
-            }
+            {(props) => (
+              <RouteScreen
+                {...props}
+                kind="tab"
+                load={(wide && tab.paneScreen) || tab.screen}
+              />
+            )}
           </Tab.Screen>
         );
       })}

@@ -3,7 +3,7 @@ import {DESK, expect, test} from '../support/browser.js';
 import {selectMenuItem} from '../support/menuSteps.js';
 import {addProgramme, logOf} from '../support/records.js';
 import {MONDAY} from '../support/server.js';
-import {press} from '../support/signInSteps.js';
+import {clickButton} from '../support/signInSteps.js';
 
 const getRow = (page, name) => page.getByRole('button', {name});
 
@@ -24,7 +24,7 @@ test('Acceptance 5: three of four due workouts show as 75%', async ({open}) => {
   const row = getRow(await open(pro, 'clients'), 'Sam Rivera');
   await expect(row).toContainText('75%');
   await expect(row).toContainText('Rehab · 2 days ago');
-  await expect(row).toContainText('Workout to do today');
+  await expect(row).toContainText('Due today');
 });
 
 test('Acceptance 10: pain 8 flags the list until the log is opened', async ({
@@ -42,7 +42,7 @@ test('Acceptance 10: pain 8 flags the list until the log is opened', async ({
   await page.reload();
   await expect(row).toContainText('Pain 8 today');
 
-  await press(page, 'Open log');
+  await clickButton(page, 'Open log');
   await expect(page.getByText('On track · 1')).toBeVisible();
   await expect(row).not.toContainText('Pain 8');
 });
@@ -102,9 +102,9 @@ test('an attention reason can be dismissed and restored with Undo', async ({
   const page = await open(pro, `clients/${client.clientId}`, {viewport: DESK});
   const row = getRow(page, 'Sam Rivera');
 
-  await press(page, 'Dismiss: Sam has nothing to follow');
+  await clickButton(page, 'Dismiss: Sam has nothing to follow');
   await expect(row).not.toContainText('No programme');
-  await press(page, 'Undo');
+  await clickButton(page, 'Undo');
   await expect(row).toContainText('No programme');
 });
 
@@ -113,6 +113,6 @@ test('an attention reason leads to the action that clears it', async ({
 }) => {
   const page = await open(pro, `clients/${client.clientId}`);
 
-  await press(page, 'Plan one');
+  await clickButton(page, 'Plan one');
   await expect(page).toHaveURL(/programmes\/new/);
 });

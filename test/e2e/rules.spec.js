@@ -141,7 +141,7 @@ test('a record shows what comes next, two unanswered check-ins, and a switch tha
   await runAt(server, '2027-03-03T10:00:00Z');
 
   const page = await open(pro, 'clients', {viewport: DESK});
-  await page.getByText('2 check-ins unanswered').click();
+  await page.getByText('Not responding').click();
   await expect(page.getByText('Check-in · Tomorrow 10:00')).toBeVisible();
   await page.getByRole('switch', {name: 'Automatic follow-up'}).click();
   await expect(page.getByText('Left out of every rule.')).toBeVisible();

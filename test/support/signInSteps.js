@@ -8,8 +8,6 @@ export const clickButton = (scope, name) =>
 export const fillField = (scope, name, text) =>
   scope.getByRole('textbox', {name}).fill(text);
 
-export {clickButton as press, fillField as type};
-
 export async function requestCode(page, email) {
   await fillField(page, 'Email', email);
   await clickButton(page, 'Email me a code');

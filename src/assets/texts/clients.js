@@ -1,7 +1,6 @@
 export default {
-  paneHint: 'Open a client to see their record',
   invite: 'Invite',
-  search: 'Search name, email or condition',
+  search: 'Search name or condition',
   filters: 'Filters',
   statuses: {active: 'Active', invited: 'Invited', archived: 'Archived'},
   stage: 'Stage',
@@ -37,10 +36,34 @@ export default {
   row: {
     noActivity: 'No activity yet',
     unread: '{{count}} unread',
-    dueToday: 'Workout to do today',
-    moreReasons: '+{{count}} more',
+    dueToday: 'Due today',
+    moreReasons: '{{reason}} · {{count}} more',
     paused: 'Paused until {{date}}',
     leaving: 'Deletion requested',
+  },
+  overview: {
+    title: 'Your caseload',
+    painFlags_one: 'Open pain flag',
+    painFlags_other: 'Open pain flags',
+    dueToday: 'Still to train today',
+    adherence: 'Average adherence, last 7 days',
+    active_one: '1 active client',
+    active_other: '{{count}} active clients',
+  },
+  setup: {
+    title: 'Getting started',
+    InviteClient: {
+      title: 'Bring in your first client',
+      hint: 'They join with a 6-character code',
+    },
+    Library: {
+      title: 'Fill your library',
+      hint: 'With your own exercises, or our drawn starter set',
+    },
+    Profile: {
+      title: 'Enter your clinic’s phone number',
+      hint: 'Clients get it when they report strong pain',
+    },
   },
   adherence: '{{percent}} adherence · last 7 days',
   nothingDue: 'Nothing due in the last 7 days',
@@ -49,9 +72,7 @@ export default {
     dismiss: 'Dismiss: {{title}}',
     dismissed: 'Dismissed until it happens again',
     comment: '“{{comment}}”',
-    today: 'today',
-    yesterday: 'yesterday',
-    tomorrow: 'tomorrow',
+    showMore: 'Show {{count}} more reasons',
     pain_flag: {
       tag: 'Pain {{pain}} {{day}}',
       title: 'Pain {{pain}} after {{workoutName}}',
@@ -68,13 +89,13 @@ export default {
       tag: 'Dose rises after pain',
       title: 'The dose rises {{day}}',
       detail: 'A workout in the last week hurt {{pain}} out of 10.',
-      action: 'Review dose',
+      action: 'Review',
     },
     pain_rising: {
       tag: 'Pain is rising',
       title: 'Pain is rising',
       detail: 'From {{painBefore}} to {{pain}} over the last three logs.',
-      action: 'Review dose',
+      action: 'Review',
     },
     unanswered: {
       tag: 'Waiting for a reply',
@@ -83,7 +104,7 @@ export default {
       action: 'Reply',
     },
     check_ins_unanswered: {
-      tag: '2 check-ins unanswered',
+      tag: 'Not responding',
       title: 'No answer to two check-ins',
       detail: 'The last one went {{day}}.',
       action: 'Message',
@@ -103,7 +124,7 @@ export default {
     no_programme: {
       tag: 'No programme',
       title: '{{firstName}} has nothing to follow',
-      detail: 'Publish a programme to put workouts on their Today.',
+      detail: 'No programme is running.',
       action: 'Plan one',
     },
   },
@@ -144,7 +165,7 @@ export default {
       surgery: 'Week {{week}} after surgery',
     },
     onsetOn: {injury: 'Injury on {{date}}', surgery: 'Surgery on {{date}}'},
-    add: 'Add goals, conditions and precautions',
+    add: 'Add goals and conditions',
     saved: 'Details saved',
   },
   conditions: {

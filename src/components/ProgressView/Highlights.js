@@ -1,25 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {findLargestGain} from '../../../domain/progress/metrics.js';
-import {space} from '../../assets/styles/index.js';
 import {useFormat} from '../../hooks/index.js';
-import {Card, Row, Text} from '../index.js';
-
-const Tile = ({value, label}) => (
-  <Card list style={styles.tile}>
-    <View accessible style={styles.texts}>
-      <Text variant="title">{value}</Text>
-      <Text
-        variant="caption"
-        tone="muted"
-        numberOfLines={2}
-        style={styles.label}
-      >
-        {label}
-      </Text>
-    </View>
-  </Card>
-);
+import {Row, StatTile} from '../index.js';
 
 export default function Highlights({progress}) {
   const {t} = useTranslation();
@@ -28,17 +10,17 @@ export default function Highlights({progress}) {
   const gain = findLargestGain(progress.exercises, format.style);
 
   return (
-    <Row wrap style={styles.row}>
-      <Tile
+    <Row wrap>
+      <StatTile
         value={format.percent(progress.recentAdherence)}
         label={t('progress.lastSevenDays')}
       />
-      <Tile
+      <StatTile
         value={format.number(logCount)}
         label={t('progress.workouts', {count: logCount})}
       />
       {gain && (
-        <Tile
+        <StatTile
           value={`+${gain.formatValue(gain.latest - gain.first)}`}
           label={gain.exercise.name}
         />
@@ -46,10 +28,3 @@ export default function Highlights({progress}) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {alignItems: 'stretch'},
-  tile: {flexGrow: 1, minWidth: 80},
-  texts: {padding: space.md, paddingRight: space.xs},
-  label: {maxWidth: 128},
-});

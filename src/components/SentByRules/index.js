@@ -25,7 +25,7 @@ function SentRow({event}) {
   const [isOpen, setOpen] = useState(false);
   const heading = {
     title: event.clientName,
-    subtitle: `${t(`engagement.types.${event.type}.sent`)} · ${format.dayTime(event.firedAt)}`,
+    subtitle: `${t(`engagement.types.${event.type}.sent`)} · ${format.dayTime(event.firedAt, {midSentence: true})}`,
   };
 
   function openRecord() {

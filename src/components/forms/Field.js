@@ -9,7 +9,6 @@ import Text from '../common/Text.js';
 export default function Field({
   label,
   hideLabel,
-  small,
   hint,
   error,
   noteId,
@@ -21,7 +20,7 @@ export default function Field({
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && !hideLabel && (
-        <Text aria-hidden variant={small ? 'caption' : 'small'} tone="muted">
+        <Text aria-hidden variant="small" tone="muted">
           {label}
         </Text>
       )}

@@ -48,7 +48,7 @@ function Stepper({
   );
 
   return (
-    <Field {...field} small frame={frame} style={[{minWidth}, field.style]}>
+    <Field {...field} frame={frame} style={[{minWidth}, field.style]}>
       {stepButton('decrease', mdiMinus, -step, value <= min)}
       <TextInput
         selectTextOnFocus

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {makeStyles, space} from '../../assets/styles/index.js';
 import {useKeyboardVisible} from '../../hooks/useKeyboardVisible.js';
 import {usePlacement} from '../../hooks/usePlacement.js';
@@ -9,6 +9,9 @@ import Icon from '../common/Icon.js';
 import Text from '../common/Text.js';
 import Touchable from '../common/Touchable.js';
 import TabScene from './TabScene.js';
+
+// Below this window width, the longest label needs more than an equal share.
+const EQUAL_TABS_MIN_WIDTH = 360;
 
 const useNoBadge = () => 0;
 
@@ -24,8 +27,14 @@ function BottomTab({icon, onPress, ...tab}) {
   const styles = useStyles();
   const [count, announced] = useTab(tab);
   const tone = tab.selected ? 'accent' : 'muted';
+  const {width, fontScale} = useWindowDimensions();
+  const hasEqualWidth = width >= EQUAL_TABS_MIN_WIDTH * fontScale;
   return (
-    <Touchable {...announced} onPress={onPress} style={styles.bottomTab}>
+    <Touchable
+      {...announced}
+      onPress={onPress}
+      style={[styles.bottomTab, hasEqualWidth && styles.equalWidth]}
+    >
       <View>
         <Icon path={icon} size={26} tone={tone} />
         <Badge count={count} style={styles.badge} />
@@ -138,6 +147,7 @@ const useStyles = makeStyles(({colors, radius, sizes}) => ({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
+  equalWidth: {flexBasis: 0},
   badge: {position: 'absolute', top: -space.xs, left: space.lg},
   top: {
     flexDirection: 'row',

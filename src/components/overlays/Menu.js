@@ -1,5 +1,5 @@
 import {mdiCheck, mdiDotsVertical} from '@mdi/js';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View, useWindowDimensions} from 'react-native';
 import {makeStyles, sizes, space} from '../../assets/styles/index.js';
@@ -71,16 +71,24 @@ export default function Menu({items, label, trigger}) {
   const window = useWindowDimensions();
   const {inHeader} = useGround();
   const anchorRef = useRef(null);
+  const [isOpen, setOpen] = useState(false);
   const [anchor, setAnchor] = useState(null);
   const name = label ?? t('common.more');
   const shown = items.filter(Boolean);
-  const close = () => setAnchor(null);
+  const open = () => setOpen(true);
 
-  function open() {
-    const at = (x, y, width, height) => setAnchor({x, y, width, height});
-    if (wide) anchorRef.current.measureInWindow(at);
-    else at(0, 0, 0, 0);
+  function close() {
+    setOpen(false);
+    setAnchor(null);
   }
+
+  // Rotating or resizing the window moves the trigger.
+  useEffect(() => {
+    if (isOpen && wide)
+      anchorRef.current.measureInWindow((x, y, width, height) =>
+        setAnchor({x, y, width, height}),
+      );
+  }, [isOpen, wide, window.width]);
 
   async function choose(item) {
     close();
@@ -107,7 +115,7 @@ export default function Menu({items, label, trigger}) {
           onPress={open}
         />
       )}
-      {anchor && wide && (
+      {isOpen && wide && anchor && (
         <Layer label={name} onClose={close}>
           <ScrollView
             style={[styles.popover, placeBeside(anchor, shown.length, window)]}
@@ -116,7 +124,7 @@ export default function Menu({items, label, trigger}) {
           </ScrollView>
         </Layer>
       )}
-      {anchor && !wide && (
+      {isOpen && !wide && (
         <Sheet title={name} onClose={close}>
           <Items items={shown} onChoose={choose} style={styles.edgeToEdge} />
         </Sheet>

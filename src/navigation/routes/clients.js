@@ -13,7 +13,7 @@ export default [
     path: 'clients',
     who: 'pro',
     icon: mdiAccountGroupOutline,
-    paneHint: 'clients.paneHint',
+    paneScreen: () => import('../../screens/CaseloadOverview/index.js'),
     screen: () => import('../../screens/Clients/index.js'),
   },
   {

@@ -10,7 +10,7 @@ export default [
     who,
     icon: mdiMessageOutline,
     useBadge: useUnreadTotal,
-    paneHint: 'messages.chooseThread',
+    paneScreen: () => import('../../screens/MessagesPane/index.js'),
     preload: true,
     screen: () => import('../../screens/Messages/index.js'),
   },

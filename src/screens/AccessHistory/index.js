@@ -1,5 +1,6 @@
 import {mdiEyeOutline, mdiPencilOutline} from '@mdi/js';
 import groupBy from 'lodash/groupBy.js';
+import uniq from 'lodash/uniq.js';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
@@ -21,18 +22,21 @@ const LOOKS = {
   changed: {icon: mdiPencilOutline, tone: 'info'},
 };
 
-function Entry({proName, action, area, at}) {
+/** One row for the areas that a professional opened, or changed, in the same minute. */
+function EntryRow({entries}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const part = t([
-    `clients.access.areas.${area}`,
-    'clients.access.areas.Clients',
-  ]);
+  const [{proName, action, at}] = entries;
+  const areaNames = entries.map(({area}) =>
+    t([`clients.access.areas.${area}`, 'clients.access.areas.Clients']),
+  );
   return (
     <ListRow
       left={<IconTile round size={36} {...LOOKS[action]} />}
       title={proName}
-      subtitle={t(`clients.access.${action}`, {area: part})}
+      subtitle={t(`clients.access.${action}`, {
+        area: uniq(areaNames).reverse().join(', '),
+      })}
       value={format.time(at)}
     />
   );
@@ -45,13 +49,18 @@ export default function AccessHistory({route}) {
   const client = useGetClientQuery(clientId).currentData;
   const history = useAccessHistoryInfiniteQuery(clientId);
 
-  const byDay = ({pages}) =>
-    Object.entries(
+  function buildSections({pages}) {
+    const entries = pages.flatMap(({items}) => items);
+    const rows = Object.entries(
       groupBy(
-        pages.flatMap(({items}) => items),
-        ({at}) => format.day(at),
+        entries,
+        ({proName, action, at}) => `${proName} ${action} ${format.dayTime(at)}`,
       ),
+    ).map(([id, rowEntries]) => ({id, entries: rowEntries}));
+    return Object.entries(
+      groupBy(rows, (row) => format.day(row.entries[0].at)),
     ).map(([title, data]) => ({key: title, title, data}));
+  }
 
   return (
     <Screen
@@ -63,9 +72,9 @@ export default function AccessHistory({route}) {
       <QueryState query={history} padded>
         {(loaded) => (
           <List
-            sections={byDay(loaded)}
+            sections={buildSections(loaded)}
             onRefresh={history.refetch}
-            renderItem={({item}) => <Entry {...item} />}
+            renderItem={({item}) => <EntryRow entries={item.entries} />}
             ListHeaderComponent={
               <Text tone="muted">{t('clients.access.explained')}</Text>
             }

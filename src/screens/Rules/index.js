@@ -41,7 +41,7 @@ export default function Rules({navigation}) {
                 tone="warning"
                 title={t('engagement.stalled.title')}
                 message={t('engagement.stalled.message', {
-                  when: format.dayTime(stalledSince),
+                  when: format.dayTime(stalledSince, {midSentence: true}),
                 })}
               />
             )}

@@ -44,14 +44,15 @@ function useHeader(thread, navigation) {
   };
 }
 
-export default function Thread({navigation, route}) {
+export default function Thread({navigation, route, isPaneDefault}) {
   const {t} = useTranslation();
   const {threadId, logId} = route.params;
   const header = useHeader(useGetThreadQuery(threadId).currentData, navigation);
   const quote = useQuote(logId);
   // Beside the list there is nothing to go back to, unless another screen led here.
   const besideList =
-    useWide() && navigation.getState().routes[1]?.key === route.key;
+    useWide() &&
+    (isPaneDefault || navigation.getState().routes[1]?.key === route.key);
 
   return (
     <Screen

@@ -1,11 +1,17 @@
-import {mdiClose} from '@mdi/js';
+import {mdiChevronDown, mdiClose} from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton, Notice} from '../../../components/index.js';
+import {StyleSheet} from 'react-native';
+import {space} from '../../../assets/styles/index.js';
+import {Button, IconButton, Notice} from '../../../components/index.js';
 import {useToast} from '../../../hooks/index.js';
 import {useClientWords} from '../../../hooks/useClientWords.js';
 import {useDismissReasonMutation} from '../../../store/clients/api.js';
 import {programmesApi} from '../../../store/programmes/api.js';
+
+// A longer list collapses to its first reason, so the programme stays in view.
+const MAX_UNCOLLAPSED_REASONS = 2;
 
 /** For each type of reason, the way to what clears it. */
 function useRemedies(clientId) {
@@ -53,6 +59,7 @@ export default function AttentionNotices({client}) {
   const words = useClientWords(client);
   const remedies = useRemedies(client.id);
   const [dismissReason] = useDismissReasonMutation();
+  const [isExpanded, setExpanded] = useState(false);
 
   async function dismiss({type, occasion}) {
     const mark = (dismissed) =>
@@ -61,7 +68,7 @@ export default function AttentionNotices({client}) {
     toast(t('clients.attention.dismissed'), {onUndo: () => mark(null)});
   }
 
-  return client.attention.map((reason) => {
+  function renderNotice(reason) {
     const {type, comment} = reason;
     const {tone, icon, say} = words.reason(reason);
     return (
@@ -87,5 +94,24 @@ export default function AttentionNotices({client}) {
         }
       />
     );
-  });
+  }
+
+  const reasons = client.attention;
+  if (isExpanded || reasons.length <= MAX_UNCOLLAPSED_REASONS)
+    return reasons.map(renderNotice);
+  return (
+    <>
+      {renderNotice(reasons[0])}
+      <Button
+        small
+        variant="clear"
+        iconRight={mdiChevronDown}
+        title={t('clients.attention.showMore', {count: reasons.length - 1})}
+        onPress={() => setExpanded(true)}
+        style={styles.expandButton}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({expandButton: {marginVertical: -space.md}});

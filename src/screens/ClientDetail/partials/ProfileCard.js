@@ -54,7 +54,7 @@ function Details({client}) {
         </Text>
       )}
       {(conditionTags.length > 0 || onsetDate !== null) && (
-        <Row wrap gap="xs">
+        <Row wrap>
           {conditionTags.map(({code, title}, index) => (
             <Tag key={index} title={code ? `${code} · ${title}` : title} />
           ))}

@@ -1,11 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../../assets/styles/index.js';
 import {
   Avatar,
   Badge,
   ListRow,
   ProgressRing,
+  Text,
 } from '../../../components/index.js';
 import {useFormat} from '../../../hooks/index.js';
 import {useClientWords} from '../../../hooks/useClientWords.js';
@@ -30,12 +33,31 @@ function useSubtitle(client) {
   return `${t(`common.stages.${stage}`)} · ${activity}`;
 }
 
+function Adherence({client}) {
+  const {t} = useTranslation();
+  const words = useClientWords(client);
+  const {adherence, dueToday} = client;
+  return (
+    <View style={styles.adherence}>
+      <ProgressRing
+        percent={adherence}
+        label={words.adherence}
+        tone={adherence < LOW_ADHERENCE ? 'warning' : 'good'}
+      />
+      {dueToday && (
+        <Text variant="caption" tone="muted">
+          {t('clients.row.dueToday')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export default memo(function ClientRow({client, selected}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const words = useClientWords(client);
   const subtitle = useSubtitle(client);
-  const {id, name, status, adherence, unreadCount} = client;
+  const {id, name, status, unreadCount} = client;
   const isActive = status === 'active';
 
   return (
@@ -54,17 +76,20 @@ export default memo(function ClientRow({client, selected}) {
           />
         )
       }
-      right={
-        isActive && (
-          <ProgressRing
-            percent={adherence}
-            label={words.adherence}
-            tone={adherence < LOW_ADHERENCE ? 'warning' : 'good'}
-          />
-        )
-      }
+      right={isActive && <Adherence client={client} />}
     >
       <RowTags client={client} />
     </ListRow>
   );
+});
+
+const styles = StyleSheet.create({
+  // The minimum width aligns rings with and without a caption.
+  adherence: {
+    alignItems: 'center',
+    gap: 2,
+    minWidth: 60,
+    marginLeft: -space.sm,
+    marginRight: -space.xs,
+  },
 });

@@ -1,4 +1,4 @@
-import {mdiCircleOutline, mdiPause} from '@mdi/js';
+import {mdiPause} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {space} from '../../../assets/styles/index.js';
@@ -26,12 +26,7 @@ function useStandingTag(client) {
   }
   if (pause?.from <= today)
     return {title: until('clients.row.paused', pause.to), icon: mdiPause};
-  return (
-    client.dueToday && {
-      title: t('clients.row.dueToday'),
-      icon: mdiCircleOutline,
-    }
-  );
+  return null;
 }
 
 export default function RowTags({client}) {
@@ -45,10 +40,18 @@ export default function RowTags({client}) {
   return (
     <Row wrap gap="xs" style={styles.tags}>
       {reason && (
-        <Tag title={reason.say('tag')} tone={reason.tone} icon={reason.icon} />
-      )}
-      {more.length > 0 && (
-        <Tag title={t('clients.row.moreReasons', {count: more.length})} />
+        <Tag
+          title={
+            more.length > 0
+              ? t('clients.row.moreReasons', {
+                  reason: reason.say('tag'),
+                  count: more.length,
+                })
+              : reason.say('tag')
+          }
+          tone={reason.tone}
+          icon={reason.icon}
+        />
       )}
       {standing && <Tag {...standing} />}
     </Row>

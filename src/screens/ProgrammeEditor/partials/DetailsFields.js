@@ -6,7 +6,6 @@ import {LIMITS} from '../../../../domain/limits.js';
 import {lastDayOf} from '../../../../domain/schedule.js';
 import {
   DateField,
-  Field,
   Row,
   Stepper,
   Tag,
@@ -43,9 +42,7 @@ export default function DetailsFields({
       <Row wrap top gap="md">
         <TextField selectTextOnFocus {...bind('title')} />
         <DateField {...bind('startDate')} />
-        <Field label={t('programmes.details.weeks')} style={styles.weeksField}>
-          <Stepper hideLabel min={1} max={LIMITS.weeks} {...bind('weeks')} />
-        </Field>
+        <Stepper min={1} max={LIMITS.weeks} {...bind('weeks')} />
       </Row>
       {dayAfter && plan.startDate !== dayAfter && (
         <Row style={styles.shortcut}>
@@ -64,6 +61,6 @@ export default function DetailsFields({
 const styles = StyleSheet.create({
   title: {flexGrow: 6, flexBasis: 240},
   startDate: {flexGrow: 1, flexBasis: 160},
-  weeksField: {flexGrow: 1},
+  weeks: {flexGrow: 1},
   shortcut: {marginVertical: -10},
 });

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {STARTER_RULES} from '../../../../domain/engagement/starterRules.js';
 import {ChipGroup} from '../../../components/index.js';
+import {RULE_ICONS} from '../../../hooks/useRuleWords.js';
 
 const isSuggested = (template) =>
   STARTER_RULES.some(({messageTemplate}) => messageTemplate === template);
@@ -36,6 +37,7 @@ export default function TypeChips({form}) {
       label={t('engagement.editor.type')}
       options={STARTER_RULES.map(({type}) => ({
         value: type,
+        icon: RULE_ICONS[type],
         label: t(`engagement.types.${type}.name`),
       }))}
       onChange={startFrom}

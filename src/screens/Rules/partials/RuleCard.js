@@ -19,8 +19,8 @@ function useStatus({enabled, effect, next}) {
       t('engagement.next', {
         count: next.count,
         name: next.name,
-        when: format.dayTime(next.at),
-        day: format.day(next.at),
+        when: format.dayTime(next.at, {midSentence: true}),
+        day: format.day(next.at, {midSentence: true}),
       }),
     effect.sent > 0 &&
       t('engagement.effect', {

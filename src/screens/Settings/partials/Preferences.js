@@ -1,5 +1,6 @@
 import {mdiBellOutline, mdiEarth, mdiWeight} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {placeOf} from '../../../../domain/accounts/zones.js';
 import {useDeviceZone} from '../../../components/AccountOffers/useDeviceZone.js';
 import {Card, ChipGroup, Notice, Section} from '../../../components/index.js';
@@ -15,6 +16,7 @@ function Units({user}) {
     <ChipGroup
       label={t('accounts.units.title')}
       hideLabel
+      style={styles.units}
       options={['kg', 'lb'].map((value) => ({
         value,
         label: t(`accounts.units.${value}`),
@@ -63,3 +65,5 @@ export default function Preferences({user}) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({units: {marginRight: 6}});

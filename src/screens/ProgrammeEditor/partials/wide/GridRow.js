@@ -14,6 +14,13 @@ import LastLogged from '../item/LastLogged.js';
 import {useDoseText} from '../item/useDoseText.js';
 import {NAME_WIDTH} from './layout.js';
 
+/** Lets a narrow cell wrap between the parts of a dose, but not inside one. */
+const keepPartsTogether = (doseText) =>
+  doseText
+    .split(' · ')
+    .map((part) => part.replaceAll(' ', '\u00a0'))
+    .join(' · ');
+
 function Cell({item, published, week, isOff, isOpen, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -26,7 +33,7 @@ function Cell({item, published, week, isOff, isOpen, onPress}) {
     return (
       <View style={[styles.cell, styles.fixed]}>
         <Text variant="small" tone="muted">
-          {isOff || published === null ? '–' : dose}
+          {isOff || published === null ? '–' : keepPartsTogether(dose)}
         </Text>
       </View>
     );
@@ -45,7 +52,9 @@ function Cell({item, published, week, isOff, isOpen, onPress}) {
       onPress={onPress}
       style={[styles.cell, isChanged && styles.changed, isOpen && styles.open]}
     >
-      <Text variant={isChanged ? 'label' : 'small'}>{dose}</Text>
+      <Text variant={isChanged ? 'label' : 'small'}>
+        {keepPartsTogether(dose)}
+      </Text>
     </Touchable>
   );
 }
@@ -90,7 +99,7 @@ export default memo(function GridRow({
               <Text
                 variant="small"
                 tone="muted"
-              >{` · ${sideText(item.side)}`}</Text>
+              >{` · ${keepPartsTogether(sideText(item.side))}`}</Text>
             )}
           </Text>
           <LastLogged last={last} brief />
