@@ -3,6 +3,7 @@ import {pressDialogButton, selectMenuItem} from '../support/menuSteps.js';
 import {addTeam, addToCareTeam} from '../support/records.js';
 import {uniqueEmail} from '../support/server.js';
 import {signUpAsPro} from '../support/signInSteps.js';
+import {getMessageInput, sendMessage} from '../support/threadSteps.js';
 
 let maya;
 let jonas;
@@ -75,7 +76,7 @@ test('the client sees a teammate join their care team', async ({open}) => {
   await expect(clientPage.getByText('Jonas Berg', {exact: true})).toBeVisible();
 });
 
-test('removal clears the record from the open screen and the offline cache', async ({
+test('removal clears the record from the open screen, the offline cache and drafts', async ({
   open,
 }) => {
   await addTeam(maya, jonas);
@@ -83,11 +84,33 @@ test('removal clears the record from the open screen and the offline cache', asy
   const recordPath = `clients/${client.clientId}`;
   await maya.post(`/${recordPath}/notes`, {text: 'Swelling is down.'});
   const page = await open(jonas, `${recordPath}/notes`, {viewport: DESK});
+  await page.getByRole('textbox', {name: 'New note'}).fill('Swelling is back.');
   await expect.poll(() => readStorage(page)).toContain('Swelling is down.');
 
   await maya.delete(`/${recordPath}/care-team/${jonas.id}`);
   await expect(page.getByText('This isn’t available to you')).toBeVisible();
   await expect.poll(() => readStorage(page)).not.toMatch(/Sam Rivera|Swelling/);
+});
+
+test('a message queued before removal stays visible until it is removed', async ({
+  open,
+}) => {
+  await addTeam(maya, jonas);
+  await addToCareTeam(maya, client, jonas);
+  const recordPath = `clients/${client.clientId}`;
+  const page = await open(jonas, `${recordPath}/messages`, {viewport: DESK});
+  await expect(getMessageInput(page)).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await maya.delete(`/${recordPath}/care-team/${jonas.id}`);
+  await sendMessage(page, 'How is the knee?');
+  await page.context().setOffline(false);
+
+  await page.getByRole('button', {name: 'Review'}).click();
+  await expect(page.getByRole('dialog')).toContainText('How is the knee?');
+  await page.getByRole('button', {name: 'Remove: Message'}).click();
+  await page.getByRole('button', {name: 'Remove', exact: true}).click();
+  await expect(page.getByText('1 item wasn’t sent')).toHaveCount(0);
 });
 
 test('the last professional hands over instead of leaving', async ({open}) => {

@@ -229,6 +229,18 @@ export default {
       'This record is read-only, and will be erased on {{date}}. Export anything that you must keep before then.',
     export: 'Export',
   },
+  unsendable: {
+    title_one: '1 item wasn’t sent',
+    title_other: '{{count}} items weren’t sent',
+    review: 'Review',
+    reason: 'You’re no longer on the client’s care team.',
+    remove: 'Remove: {{title}}',
+    kinds: {
+      message: 'Message',
+      log: '{{name}}',
+      correction: 'Correction to {{name}}',
+    },
+  },
   deleting: {
     title: 'Delete the record of {{name}}?',
     message:

@@ -45,6 +45,12 @@ export function storeWork(drafts, key, work) {
   }
 }
 
+/** Deletes the work at `key` and its publishing message. */
+export function discardWork(drafts, key) {
+  storeWork(drafts, key, undefined);
+  drafts.set(messageKeyOf(key), undefined);
+}
+
 /** A group that another browser tab has since saved comes from the saved plan. */
 export const readWork = (
   drafts,

@@ -9,7 +9,7 @@ import {
 } from '../../store/programmes/api.js';
 import {useDraft, useServices, useToday} from '../index.js';
 import {isUnchanged, planFor} from './remembered.js';
-import {messageKeyOf, readWork, storeWork, workKeyOf} from './unsavedWork.js';
+import {discardWork, readWork, storeWork, workKeyOf} from './unsavedWork.js';
 import {useFirstPlan} from './useFirstPlan.js';
 
 /** Of some queries, one that has no data yet if there is one, for a QueryState. */
@@ -84,9 +84,6 @@ export function useWork(params) {
       const work = {id, baseVersion: version, plan: next};
       storeWork(drafts, key, isUnchanged(savedPlan, next) ? undefined : work);
     },
-    discard() {
-      storeWork(drafts, key, undefined);
-      drafts.set(messageKeyOf(key), undefined);
-    },
+    discard: () => discardWork(drafts, key),
   };
 }

@@ -12,10 +12,8 @@ import {
   Text,
 } from '../../components/index.js';
 import {useFormat} from '../../hooks/index.js';
-import {
-  useAccessHistoryInfiniteQuery,
-  useGetClientQuery,
-} from '../../store/clients/api.js';
+import {useGetClientQuery} from '../../store/clients/api.js';
+import {useAccessHistoryInfiniteQuery} from '../../store/clients/recordApi.js';
 
 const LOOKS = {
   opened: {icon: mdiEyeOutline, tone: 'neutral'},

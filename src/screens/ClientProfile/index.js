@@ -12,10 +12,8 @@ import {
   TextField,
 } from '../../components/index.js';
 import {useForm, useLeaveGuard, useToast} from '../../hooks/index.js';
-import {
-  useChangeClientMutation,
-  useGetClientQuery,
-} from '../../store/clients/api.js';
+import {useGetClientQuery} from '../../store/clients/api.js';
+import {useChangeClientMutation} from '../../store/clients/recordApi.js';
 import Conditions from './partials/Conditions.js';
 
 const schema = profileSchema.omit({stage: true});

@@ -10,6 +10,7 @@ import {
 } from '../../components/index.js';
 import {useListClientsQuery} from '../../store/clients/api.js';
 import Caseload from './partials/Caseload.js';
+import UnsendableItems from './partials/UnsendableItems.js';
 
 // Days turn and messages go unanswered with no event to say so.
 const REFRESH_MS = 5 * 60_000;
@@ -39,6 +40,7 @@ export default function Clients({navigation}) {
         )
       }
     >
+      {clients.currentData && <UnsendableItems clients={clients.currentData} />}
       <QueryState query={clients} padded>
         {(all) =>
           isEmpty ? (

@@ -16,7 +16,7 @@ import {
   useListDevicesQuery,
   useSignOutDeviceMutation,
   useSignOutOtherDevicesMutation,
-} from '../../store/accounts/api.js';
+} from '../../store/devices/api.js';
 
 const HANDHELD = /iPhone|iPad|Android/;
 

@@ -38,18 +38,6 @@ const accountsApi = api.injectEndpoints({
       query: (id) => ({url: `/me/passkeys/${id}`, method: 'DELETE'}),
       invalidatesTags: ['Passkeys'],
     }),
-    listDevices: build.query({
-      query: () => '/me/sessions',
-      providesTags: ['Devices'],
-    }),
-    signOutDevice: build.mutation({
-      query: (id) => ({url: `/me/sessions/${id}`, method: 'DELETE'}),
-      invalidatesTags: ['Devices'],
-    }),
-    signOutOtherDevices: build.mutation({
-      query: () => ({url: '/me/sessions', method: 'DELETE'}),
-      invalidatesTags: ['Devices'],
-    }),
   }),
 });
 
@@ -74,7 +62,4 @@ export const {
   useVerifyEmailChangeMutation,
   useListPasskeysQuery,
   useRemovePasskeyMutation,
-  useListDevicesQuery,
-  useSignOutDeviceMutation,
-  useSignOutOtherDevicesMutation,
 } = accountsApi;

@@ -1,10 +1,5 @@
 import {api, clientChangeTags} from '../api.js';
-import {recordChange} from '../clients/api.js';
-import {
-  getItems,
-  invalidateClientAndList,
-  provideClientTag,
-} from '../endpointOptions.js';
+import {buildRecordMutation} from '../clients/recordApi.js';
 
 const invitesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -13,23 +8,10 @@ const invitesApi = api.injectEndpoints({
       invalidatesTags: (invite) =>
         invite ? clientChangeTags(invite.clientId) : [],
     }),
-    replaceInvite: recordChange(build, 'PUT', '/invite'),
-    revokeInvite: recordChange(build, 'DELETE', '/invite'),
-    emailInvite: recordChange(build, 'POST', '/invite/email'),
-    detachAccount: recordChange(build, 'POST', '/detach'),
-    listSecondInvites: build.query({
-      query: () => '/me/invites',
-      transformResponse: getItems,
-      providesTags: provideClientTag,
-    }),
-    answerSecondInvite: build.mutation({
-      query: ({clientId, ...body}) => ({
-        url: '/me/invites/answer',
-        method: 'POST',
-        body,
-      }),
-      invalidatesTags: invalidateClientAndList,
-    }),
+    replaceInvite: buildRecordMutation(build, 'PUT', '/invite'),
+    revokeInvite: buildRecordMutation(build, 'DELETE', '/invite'),
+    emailInvite: buildRecordMutation(build, 'POST', '/invite/email'),
+    detachAccount: buildRecordMutation(build, 'POST', '/detach'),
   }),
 });
 
@@ -39,6 +21,4 @@ export const {
   useRevokeInviteMutation,
   useEmailInviteMutation,
   useDetachAccountMutation,
-  useListSecondInvitesQuery,
-  useAnswerSecondInviteMutation,
 } = invitesApi;

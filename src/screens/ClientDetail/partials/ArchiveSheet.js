@@ -8,7 +8,7 @@ import {
   Text,
 } from '../../../components/index.js';
 import {useForm} from '../../../hooks/index.js';
-import {useArchiveClientMutation} from '../../../store/clients/api.js';
+import {useArchiveClientMutation} from '../../../store/clients/recordApi.js';
 
 export default function ArchiveSheet({client, onClose}) {
   const {t} = useTranslation();

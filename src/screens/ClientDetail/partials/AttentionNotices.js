@@ -7,7 +7,7 @@ import {space} from '../../../assets/styles/index.js';
 import {Button, IconButton, Notice} from '../../../components/index.js';
 import {useToast} from '../../../hooks/index.js';
 import {useClientWords} from '../../../hooks/useClientWords.js';
-import {useDismissReasonMutation} from '../../../store/clients/api.js';
+import {useDismissReasonMutation} from '../../../store/clients/recordApi.js';
 import {programmesApi} from '../../../store/programmes/api.js';
 
 // A longer list collapses to its first reason, so the programme stays in view.

@@ -10,7 +10,7 @@ import {
   Text,
 } from '../../../components/index.js';
 import {useForm, useToday} from '../../../hooks/index.js';
-import {usePauseClientMutation} from '../../../store/clients/api.js';
+import {usePauseClientMutation} from '../../../store/clients/recordApi.js';
 import {useListProgrammesQuery} from '../../../store/programmes/api.js';
 
 export default function PauseSheet({client, onClose}) {

@@ -14,7 +14,7 @@ import {useTranslation} from 'react-i18next';
 import {mayDetach} from '../../../../domain/clients/invites.js';
 import {Menu} from '../../../components/index.js';
 import {useConfirm, useNow, useToast} from '../../../hooks/index.js';
-import {useDeleteClientMutation} from '../../../store/clients/api.js';
+import {useDeleteClientMutation} from '../../../store/clients/recordApi.js';
 import ArchiveSheet from './ArchiveSheet.js';
 import DetachSheet from './DetachSheet.js';
 import PauseSheet from './PauseSheet.js';

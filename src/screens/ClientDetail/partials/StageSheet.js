@@ -11,7 +11,7 @@ import {
 } from '../../../components/index.js';
 import StageCriteria from '../../../components/StageCriteria/index.js';
 import {useFormat, useToast} from '../../../hooks/index.js';
-import {useChangeClientMutation} from '../../../store/clients/api.js';
+import {useChangeClientMutation} from '../../../store/clients/recordApi.js';
 
 export default function StageSheet({client, onClose}) {
   const {t} = useTranslation();

@@ -18,7 +18,7 @@ import {
 import {
   useEndPauseMutation,
   useRestoreClientMutation,
-} from '../../../store/clients/api.js';
+} from '../../../store/clients/recordApi.js';
 
 function Leaving({id, name, tz, deletionRequestedAt}) {
   const {t} = useTranslation();

@@ -11,7 +11,7 @@ import {
 } from '../../../components/index.js';
 import InviteeFields from '../../../components/InviteCard/InviteeFields.js';
 import {useForm, useLeaveGuard} from '../../../hooks/index.js';
-import {useRestoreClientMutation} from '../../../store/clients/api.js';
+import {useRestoreClientMutation} from '../../../store/clients/recordApi.js';
 import {useInviteClientMutation} from '../../../store/invites/api.js';
 
 /** The way on when the address already has a record. */

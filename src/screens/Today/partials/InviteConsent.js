@@ -1,11 +1,11 @@
 import {mdiAccountPlusOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {useToast, useUser} from '../../../hooks/index.js';
+import {Button, ButtonRow, Notice} from '../../../components/index.js';
 import {
   useAnswerSecondInviteMutation,
   useListSecondInvitesQuery,
-} from '../../../store/invites/api.js';
-import {Button, ButtonRow, Notice} from '../../../components/index.js';
+} from '../../../store/invites/consentApi.js';
 
 function Question({clientId, invite}) {
   const {t} = useTranslation();

@@ -5,7 +5,16 @@ import {
 } from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useConfirm, useDraft, useFormat} from '../../../../hooks/index.js';
+import {
+  useConfirm,
+  useDraft,
+  useFormat,
+  useServices,
+} from '../../../../hooks/index.js';
+import {
+  discardWork,
+  workKeyOf,
+} from '../../../../hooks/programmeWork/unsavedWork.js';
 import {useUnsavedProgrammes} from '../../../../hooks/programmeWork/useUnsavedProgrammes.js';
 import {
   useCancelScheduleMutation,
@@ -21,6 +30,7 @@ function DraftRow({
   const navigation = useNavigation();
   const format = useFormat();
   const confirm = useConfirm();
+  const {drafts} = useServices();
   const [cancelSchedule] = useCancelScheduleMutation();
   const [deleteDraft] = useDeleteDraftMutation();
 
@@ -31,7 +41,9 @@ function DraftRow({
       confirmTitle: t('common.delete'),
       danger: true,
     });
-    if (agreed) await deleteDraft({id, clientId}).unwrap();
+    if (!agreed) return;
+    await deleteDraft({id, clientId}).unwrap();
+    discardWork(drafts, workKeyOf({clientId, programmeId: id}));
   }
 
   const historyItem = {
