@@ -11,7 +11,7 @@ export const fileGone = () =>
   new DeviceError({code: 'file_gone', message: texts.fileGone});
 
 /** A proxy in front of the server may refuse with no JSON body. */
-export const refusal = (status, body) =>
+const refusal = (status, body) =>
   new DeviceError({
     code: 'refused',
     message: texts.refused,

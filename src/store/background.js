@@ -5,6 +5,6 @@ import notifications from './notifications/background.js';
 
 /**
  * What subjects do while someone is signed in, whichever screen is open:
- * `{slices, outbox, start}`, all optional. See docs/app.md.
+ * `{slices, outbox, start}`, all optional. See docs/store.md.
  */
 export default [clients, logs, messages, notifications];

@@ -3,18 +3,19 @@ import {useTranslation} from 'react-i18next';
 import {DEFAULT_WEEK_COUNT} from '../../../domain/progress/period.js';
 import {Screen} from '../../components/index.js';
 import ProgressView from '../../components/ProgressView/index.js';
-import NoProgress from '../../components/ProgressView/NoProgress.js';
 import PeriodMenu from '../../components/ProgressView/PeriodMenu.js';
 import {useUser} from '../../hooks/index.js';
 import {useProgress} from '../../hooks/useProgress.js';
 
-function OwnProgress({title, clientId}) {
+export default function Progress() {
+  const {t} = useTranslation();
+  const {clientId} = useUser();
   const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
   const query = useProgress({clientId, weekCount});
 
   return (
     <Screen
-      title={title}
+      title={t('common.tabs.Progress')}
       actions={<PeriodMenu weekCount={weekCount} onChange={setWeekCount} />}
       onRefresh={query.refetch}
     >
@@ -23,21 +24,6 @@ function OwnProgress({title, clientId}) {
         query={query}
         onWeekCountChange={setWeekCount}
       />
-    </Screen>
-  );
-}
-
-export default function Progress() {
-  const {t} = useTranslation();
-  const {clientId} = useUser();
-  const title = t('common.tabs.Progress');
-
-  // clientId is null for an account that was detached from its record.
-  return clientId ? (
-    <OwnProgress title={title} clientId={clientId} />
-  ) : (
-    <Screen title={title}>
-      <NoProgress />
     </Screen>
   );
 }

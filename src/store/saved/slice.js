@@ -3,7 +3,7 @@ import {sessionBegan, sessionEnded} from '../session/slice.js';
 
 // Android gives the app 6 MB in all. Encryption adds a third, and the outbox
 // and drafts must always find room.
-export const SAVED_BYTES = 2_000_000;
+const SAVED_BYTES = 2_000_000;
 const SAVED_ENTRIES = 150;
 
 const mostNeededFirst = ([, a], [, b]) =>
