@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {readFile, writeFile} from 'node:fs/promises';
 import {Worker} from 'node:worker_threads';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {LIMITS} from '../../domain/limits.js';
 import {decoding, tooManyPixels} from './refusals.js';
@@ -13,14 +14,8 @@ const MAX_UNQUEUED_PIXELS = 13_000_000;
 // Each upload is read once, and the cache would keep its deleted file open.
 sharp.cache(false);
 
-let lastDecode = Promise.resolve();
-
-/** Runs one `decode` at a time, so that simultaneous uploads don't add up in memory. */
-function queueDecode(decode) {
-  const result = lastDecode.then(decode);
-  lastDecode = Promise.allSettled([result]).then(() => null);
-  return result;
-}
+// One decode at a time, so that simultaneous uploads don't add up in memory.
+const queueDecode = pLimit(1);
 
 // sharp writes no metadata unless asked to, so the position is left behind.
 const asJpeg = (image, size) =>
