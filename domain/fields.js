@@ -85,6 +85,12 @@ export const email = z
   .max(254, {abort: true})
   .check(z.email('Enter an email address such as name@example.com.'));
 
+/** Empty, or text with at least three digits. */
+export const phoneNumber = text(40).regex(
+  /^$|(\d\D*){3}/,
+  'Enter a phone number such as 020 7946 0123.',
+);
+
 export const wholeNumber = (min, max) => z.int().min(min).max(max);
 
 const isPlausible = (value) => value >= '1900' && value < '2200';

@@ -103,15 +103,17 @@ export const daysOf = (schedule, from, to) =>
 export const getAdherence = ({dueCount, doneCount}) =>
   dueCount === 0 ? null : Math.floor((100 * doneCount) / dueCount);
 
-export function adherenceOf(days) {
+export function countWorkouts(days) {
   let dueCount = 0;
   let doneCount = 0;
   for (const {due} of days) {
     dueCount += due.length;
     for (const {log} of due) if (log) doneCount++;
   }
-  return getAdherence({dueCount, doneCount});
+  return {dueCount, doneCount};
 }
+
+export const adherenceOf = (days) => getAdherence(countWorkouts(days));
 
 /** The first of the "last 7 days". */
 export const recentSince = (today) => addDays(today, 1 - RECENT_DAYS);

@@ -1,4 +1,4 @@
-import {answerSignIn} from '../../server/accounts/sessions.js';
+import {completeSignIn} from '../../server/accounts/sessionTransport.js';
 import {openPage} from '../../server/browserApp.js';
 import {forbidden} from '../../server/errors.js';
 
@@ -19,6 +19,6 @@ export default async function testLogins(app) {
     const user = await accounts()
       .where('email', '=', body.email)
       .executeTakeFirstOrThrow(forbidden);
-    return answerSignIn(services, reply, user.id, body);
+    return completeSignIn(services, reply, user.id, body);
   });
 }

@@ -1,4 +1,12 @@
-import {changesTo, email, personName, text, timeZone, z} from '../fields.js';
+import {
+  changesTo,
+  email,
+  personName,
+  phoneNumber,
+  text,
+  timeZone,
+  z,
+} from '../fields.js';
 import {CODE} from './rules.js';
 
 /** Just the digits, whether typed with a space or pasted with the words around them. */
@@ -36,12 +44,7 @@ export const codeSignInSchema = provenEmailSchema.extend(signInOptions);
 export const profileSchema = z.object({
   name: personName,
   clinicName: text(80).default(''),
-  clinicPhone: text(40)
-    .refine(
-      (phone) => phone === '' || /(\d\D*){3}/.test(phone),
-      'Enter a phone number such as 020 7946 0123.',
-    )
-    .default(''),
+  clinicPhone: phoneNumber.default(''),
 });
 
 export const newProSchema = profileSchema.pick({name: true, clinicName: true});

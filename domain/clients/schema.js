@@ -1,4 +1,12 @@
-import {date, email, line, personName, text, z} from '../fields.js';
+import {
+  date,
+  email,
+  line,
+  personName,
+  phoneNumber,
+  text,
+  z,
+} from '../fields.js';
 
 /** In the order in which a client goes through them. */
 export const STAGES = ['rehab', 'return_to_activity', 'performance'];
@@ -25,11 +33,6 @@ export const isSuperseded = ({outcome}) =>
   outcome === DETACHED || outcome === MERGED;
 
 export const MOST_CONDITIONS = 12;
-
-export const phoneNumber = text(40).regex(
-  /^$|(\d\D*){3}/,
-  'Enter a phone number such as 020 7946 0000.',
-);
 
 export const conditionSchema = z.object({
   code: text(16).toUpperCase().default(''),

@@ -4,7 +4,7 @@ import {firingsOf} from './history.js';
 import {runAfter, runAtOrAfter} from './runs.js';
 import {RULE_TYPES} from './types/index.js';
 
-export const FORECAST_DAYS = 14;
+const FORECAST_DAYS = 14;
 
 /**
  * The next message that one of a client's rules will send if they log nothing

@@ -69,7 +69,7 @@ export const feedbackSchema = z.object({
 });
 
 /** All that a correction can change. */
-export const resultSchema = feedbackSchema.extend({
+const resultSchema = feedbackSchema.extend({
   entries: z
     .array(entrySchema)
     .min(1, 'Log at least one set.')

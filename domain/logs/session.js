@@ -85,7 +85,7 @@ export const markSet = (session, at, setIndex, done) =>
     index === setIndex ? {...set, done} : set,
   );
 
-export const markAllSets = (session, at) =>
+const markAllSets = (session, at) =>
   changeSets(session, at, (set) => ({...set, done: true}));
 
 export const markEverything = (session) =>

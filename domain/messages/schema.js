@@ -10,7 +10,7 @@ import {
   z,
 } from '../fields.js';
 
-export const MESSAGE_LENGTH = 4000;
+const MESSAGE_LENGTH = 4000;
 
 export const messageText = text(MESSAGE_LENGTH);
 

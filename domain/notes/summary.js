@@ -1,21 +1,17 @@
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
-import {adherenceOf} from '../schedule.js';
+import {summariseDays} from '../progress/calendar.js';
 
 /** The summary's period when the professional has written no note. */
 export const DEFAULT_SUMMARY_DAYS = 28;
 
 /** Counts the due workouts in `days`, except those already logged before the note. */
-function getAdherence(days, newLogs) {
+function summariseNewWork(days, newLogs) {
   const newLogIds = new Set(newLogs.map(({id}) => id));
   const due = days
     .flatMap((day) => day.due)
     .filter(({log}) => log === null || newLogIds.has(log.id));
-  return {
-    adherence: adherenceOf([{due}]),
-    dueCount: due.length,
-    doneCount: due.filter(({log}) => log !== null).length,
-  };
+  return summariseDays([{due}]);
 }
 
 function getPainTrend(earlierLogs, reports) {
@@ -62,7 +58,7 @@ export function summariseActivity({days, earlierLogs, newLogs, soreReports}) {
     'at',
   );
   return {
-    ...getAdherence(days, newLogs),
+    ...summariseNewWork(days, newLogs),
     pain: getPainTrend(earlierLogs, reports),
     loadGains: getLoadGains(earlierLogs, newLogs),
     comments: reports

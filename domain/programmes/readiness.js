@@ -1,30 +1,19 @@
 // What a workout's latest logs say about its dose. A log here is
 // {entries, effort, pain, targets}, with its own version's items for that week.
-import {MEASURE_FIELDS} from '../doses.js';
 import {entriesFor} from '../logs/entries.js';
+import {compareSet} from '../logs/targets.js';
 import {isHighPain} from '../pain.js';
 
 export const LOGS_CONSIDERED = 3;
 const HIGHEST_LOW_PAIN = 3;
 const HIGHEST_LOW_EFFORT = 6;
-// A target in kilograms, logged in pounds, comes back a few grams off.
-const ROUNDING = 0.01;
-
-const AMOUNTS = [
-  ...Object.values(MEASURE_FIELDS),
-  {target: 'targetLoadKg', entry: 'loadKg'},
-];
-
-const meets = (set, item) =>
-  AMOUNTS.every(
-    ({target, entry}) => (set[entry] ?? 0) + ROUNDING >= (item[target] ?? 0),
-  );
 
 const metTargets = ({entries, targets}) =>
   targets.every(
     (item) =>
-      entriesFor(item, entries).filter((set) => meets(set, item)).length >=
-      item.sets,
+      entriesFor(item, entries).filter(
+        (set) => compareSet(set, item) !== 'under',
+      ).length >= item.sets,
   );
 
 const wentWell = (log) =>

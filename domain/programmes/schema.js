@@ -80,7 +80,7 @@ export const workoutSchema = z.object({
     ),
 });
 
-export const workoutsSchema = z
+const workoutsSchema = z
   .array(workoutSchema)
   .max(
     LIMITS.workouts,

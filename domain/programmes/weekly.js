@@ -15,7 +15,7 @@ export function targetsIn(item, week) {
   return targets;
 }
 
-export const isSameTargets = (a, b) =>
+const isSameTargets = (a, b) =>
   TARGET_FIELDS.every((field) => Object.is(a[field], b[field]));
 
 /**

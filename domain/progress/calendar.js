@@ -1,15 +1,16 @@
 // Figures derived from a schedule, as defined in domain/schedule.js.
 import chunk from 'lodash/chunk.js';
 import {addDays, datesBetween} from '../dates.js';
-import {adherenceOf, daysOf, publicationOn} from '../schedule.js';
+import {
+  countWorkouts,
+  daysOf,
+  getAdherence,
+  publicationOn,
+} from '../schedule.js';
 
-function summariseDays(days) {
-  const dueWorkouts = days.flatMap(({due}) => due);
-  return {
-    dueCount: dueWorkouts.length,
-    doneCount: dueWorkouts.filter(({log}) => log).length,
-    adherence: adherenceOf(days),
-  };
+export function summariseDays(days) {
+  const {dueCount, doneCount} = countWorkouts(days);
+  return {dueCount, doneCount, adherence: getAdherence({dueCount, doneCount})};
 }
 
 /** Adherence for each week from `firstMonday`, dated by its Monday. The last week ends on `today`. */

@@ -6,7 +6,7 @@ import {versionIn} from './versions.js';
 const SECONDS = {rep: 4, rest: 30, changeOver: 45};
 
 /** What one version asks of a workout on a date, or null if the plan doesn't hold it. */
-export function prescriptionIn(plan, publication, workoutId, dueDate) {
+function prescriptionIn(plan, publication, workoutId, dueDate) {
   const version = publication && versionIn(plan, publication);
   const workout = version?.workouts.find(({id}) => id === workoutId);
   if (!workout) return null;

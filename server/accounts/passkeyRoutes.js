@@ -14,7 +14,7 @@ import {
   provePasskey,
   removePasskey,
 } from './passkeys.js';
-import {answerSignIn} from './sessions.js';
+import {completeSignIn} from './sessionTransport.js';
 
 const tags = ['Passkeys'];
 const webAuthnOptions = z.looseObject({challenge: z.string()});
@@ -47,7 +47,7 @@ export default async function passkeyRoutes(app) {
       },
     },
     async ({body}, reply) =>
-      answerSignIn(services, reply, await provePasskey(services, body), body),
+      completeSignIn(services, reply, await provePasskey(services, body), body),
   );
 
   app.post(

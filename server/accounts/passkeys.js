@@ -10,7 +10,7 @@ import {queueEmail} from '../mail/send.js';
 import {androidOrigins} from './associations.js';
 import {passkeyAddedEmail} from './emails.js';
 import {requireProof} from './proof.js';
-import {hashOf} from './sessions.js';
+import {hashToken} from './tokens.js';
 
 const CEREMONY_LASTS = 5 * MINUTE;
 const SHOWN = ['id', 'deviceName', 'createdAt', 'lastUsedAt'];
@@ -24,7 +24,7 @@ async function keepChallenge({db, clock}, options, userId) {
   await db
     .insertInto('passkeyChallenges')
     .values({
-      challengeHash: hashOf(options.challenge),
+      challengeHash: hashToken(options.challenge),
       userId,
       expiresAt: addTime(clock.now(), CEREMONY_LASTS),
     })
@@ -37,7 +37,7 @@ async function verify({db, clock, settings, log}, check, userId, options) {
   const spendChallenge = async (challenge) => {
     const {numDeletedRows} = await db
       .deleteFrom('passkeyChallenges')
-      .where('challengeHash', '=', hashOf(challenge))
+      .where('challengeHash', '=', hashToken(challenge))
       .where('userId', 'is not distinct from', userId)
       .where('expiresAt', '>', clock.now())
       .executeTakeFirst();

@@ -8,13 +8,12 @@ import {noContent} from '../answers.js';
 import {anyone, signedIn} from '../policies.js';
 import {newAddressAnswer, signInAnswer, userAnswer} from './answers.js';
 import {sendCode, spendCode} from './codes.js';
+import {endSessions, findSignedIn} from './sessions.js';
 import {
-  answerSignIn,
-  answerSignOut,
-  endSessions,
-  findSignedIn,
-  tokenOf,
-} from './sessions.js';
+  completeSignIn,
+  completeSignOut,
+  getRequestToken,
+} from './sessionTransport.js';
 import {signUpPro, startSignup} from './signup.js';
 import {findUserByEmail} from './users.js';
 
@@ -24,7 +23,7 @@ async function signInByCode(services, reply, {email, code, ...options}) {
   await spendCode(services, {email, code, purpose: 'signIn'});
   const user = await findUserByEmail(services, email);
   return user
-    ? answerSignIn(services, reply, user.id, options)
+    ? completeSignIn(services, reply, user.id, options)
     : startSignup(services, email);
 }
 
@@ -75,7 +74,7 @@ export default async function signInRoutes(app) {
     },
     async ({body}, reply) => {
       const user = await signUpPro(services, body);
-      return answerSignIn(services, reply, user.id, body);
+      return completeSignIn(services, reply, user.id, body);
     },
   );
 
@@ -89,7 +88,9 @@ export default async function signInRoutes(app) {
         response: {200: z.object({user: userAnswer.nullable()})},
       },
     },
-    async (request) => ({user: await findSignedIn(services, tokenOf(request))}),
+    async (request) => ({
+      user: await findSignedIn(services, getRequestToken(request)),
+    }),
   );
 
   app.post(
@@ -100,7 +101,7 @@ export default async function signInRoutes(app) {
     },
     async ({user}, reply) => {
       await endSessions(services, 'id', '=', user.sessionId);
-      return answerSignOut(reply);
+      return completeSignOut(reply);
     },
   );
 }

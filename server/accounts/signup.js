@@ -3,7 +3,7 @@ import {addTime, HOUR} from '../../domain/dates.js';
 import {inTransaction} from '../database/transaction.js';
 import {invalid, Refusal} from '../errors.js';
 import {findLiveInvitesTo} from '../invites/queries.js';
-import {hashOf, newToken} from './sessions.js';
+import {createToken, hashToken} from './tokens.js';
 import {createUser} from './users.js';
 
 const expired = () =>
@@ -13,16 +13,16 @@ const expired = () =>
   );
 
 const isLive = (clock, token) => (row) =>
-  row('tokenHash', '=', hashOf(token)).and('expiresAt', '>', clock.now());
+  row('tokenHash', '=', hashToken(token)).and('expiresAt', '>', clock.now());
 
 /** For a proven address with no account: the token that lets it make one. */
 export async function startSignup(services, email) {
   const {db, clock, settings} = services;
-  const signupToken = newToken();
+  const signupToken = createToken();
   await db
     .insertInto('signups')
     .values({
-      tokenHash: hashOf(signupToken),
+      tokenHash: hashToken(signupToken),
       email,
       expiresAt: addTime(clock.now(), HOUR),
     })

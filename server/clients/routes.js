@@ -3,7 +3,7 @@ import {profileSchema} from '../../domain/clients/schema.js';
 import {changesTo, requiredText, z} from '../../domain/fields.js';
 import {byId, listOf, noContent, wholeList} from '../answers.js';
 import {anyPro, careTeam, careTeamOrClient, clientAt} from '../policies.js';
-import {listAccess} from './accessLog.js';
+import {listAccess} from './accessHistory.js';
 import {accessAnswer, clientAnswer, clientSummaryAnswer} from './answers.js';
 import {changeProfile, dismissReason, readClient} from './profile.js';
 import {deleteRecord} from './records.js';

@@ -7,7 +7,6 @@ import {
 } from '../../domain/engagement/decide.js';
 import {nextMessage} from '../../domain/engagement/forecast.js';
 import {runAfter} from '../../domain/engagement/runs.js';
-import {announceChange} from '../live/announce.js';
 import {effectByRule} from './events.js';
 import {addSchedules, selectClients, selectRules} from './facts.js';
 import {findRulesOf, readRule, ruleWith} from './rules.js';
@@ -140,14 +139,4 @@ export async function rulesOfClient({db, clock}, clientId) {
     })),
     nextCursor: null,
   };
-}
-
-export async function leaveOut(services, clientId, leftOutOfRules) {
-  await services.db
-    .updateTable('clients')
-    .set({leftOutOfRules})
-    .where('id', '=', clientId)
-    .execute();
-  await announceChange(services, clientId);
-  return rulesOfClient(services, clientId);
 }

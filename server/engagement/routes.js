@@ -10,12 +10,13 @@ import {
   rulesAnswer,
 } from './answers.js';
 import {listEvents} from './events.js';
-import {leaveOut, listRules, previewRule, rulesOfClient} from './previews.js';
+import {listRules, previewRule, rulesOfClient} from './previews.js';
 import {
   addStarterRules,
   createRule,
   deleteRule,
   readRule,
+  setLeftOutOfRules,
   updateRule,
 } from './rules.js';
 
@@ -173,6 +174,9 @@ export default async function engagementRoutes(app) {
         response: {200: clientRulesAnswer},
       },
     },
-    ({client, body}) => leaveOut(services, client.id, body.leftOut),
+    async ({client, body}) => {
+      await setLeftOutOfRules(services, client.id, body.leftOut);
+      return rulesOfClient(services, client.id);
+    },
   );
 }

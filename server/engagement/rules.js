@@ -8,6 +8,7 @@ import {
 } from '../../domain/engagement/schema.js';
 import {STARTER_RULES} from '../../domain/engagement/starterRules.js';
 import {withUserLock} from '../accounts/users.js';
+import {changeRecord, updateClient} from '../clients/records.js';
 import {prepared} from '../database/prepared.js';
 import {forbidden, invalid, Refusal} from '../errors.js';
 import {selectRules} from './facts.js';
@@ -128,3 +129,8 @@ export const addStarterRules = (outer, pro) =>
     }
     return findRulesOf(services.db, pro.id);
   });
+
+export const setLeftOutOfRules = (outer, clientId, leftOutOfRules) =>
+  changeRecord(outer, clientId, (services) =>
+    updateClient(services, clientId, {leftOutOfRules}),
+  );

@@ -1,12 +1,13 @@
 import sumBy from 'lodash/sumBy.js';
 import {dateIn} from '../../domain/dates.js';
+import {formatDate} from '../../domain/dateText.js';
 import {handoutOf} from '../../domain/programmes/handout.js';
 import {lastDayOf} from '../../domain/schedule.js';
 import {Refusal} from '../errors.js';
 import {COLOURS, Pdf} from '../pdf/document.js';
+import {joinParts} from '../pdf/text.js';
 import {drawWorkouts} from './exercisePages.js';
 import {drawTickSheet} from './tickSheet.js';
-import {dateText, joined} from './words.js';
 
 // Several hundred pages. The largest programme would make tens of thousands.
 const MOST_DOSES = 5000;
@@ -35,7 +36,7 @@ function drawIntroduction(pdf, {programme, careTeam}) {
     'If an exercise causes sharp or rising pain, stop and tell your care team.',
   );
   for (const {name, clinicName, clinicPhone} of careTeam) {
-    pdf.put(joined(name, clinicName, clinicPhone), {bold: true});
+    pdf.put(joinParts(name, clinicName, clinicPhone), {bold: true});
   }
   pdf.y += 16;
 }
@@ -50,11 +51,11 @@ export async function renderHandout(facts, now) {
     title: programme.title,
     subtitle: [
       client.name,
-      `${dateText(programme.startDate)} to ${dateText(lastDayOf(programme))}`,
+      `${formatDate(programme.startDate)} to ${formatDate(lastDayOf(programme))}`,
     ],
-    footer: joined(
+    footer: joinParts(
       `Version ${programme.version}`,
-      `printed ${dateText(today)}`,
+      `printed ${formatDate(today)}`,
       programme.title,
     ),
   });

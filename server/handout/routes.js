@@ -1,7 +1,7 @@
 import {z} from '../../domain/fields.js';
 import {versionNumber} from '../../domain/programmes/schema.js';
 import {byId} from '../answers.js';
-import {pdfAnswer, sendPdf} from '../pdf/reply.js';
+import {describeAttachment, sendAttachment} from '../attachments.js';
 import {careTeamOrClient, clientOf} from '../policies.js';
 import {loadHandoutFacts} from './facts.js';
 import {renderHandout} from './handout.js';
@@ -21,7 +21,7 @@ export default async function handoutRoutes(app) {
         querystring: z.object({
           version: z.coerce.number().pipe(versionNumber).optional(),
         }),
-        response: pdfAnswer,
+        response: describeAttachment('pdf'),
       },
     },
     async ({user, client, params, query}, reply) => {
@@ -31,11 +31,8 @@ export default async function handoutRoutes(app) {
         params.id,
         query.version,
       );
-      return sendPdf(
-        reply,
-        await renderHandout(facts, services.clock.now()),
-        'programme.pdf',
-      );
+      const bytes = await renderHandout(facts, services.clock.now());
+      return sendAttachment(reply, 'programme.pdf', bytes);
     },
   );
 }

@@ -1,8 +1,8 @@
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import range from 'lodash/range.js';
 import sum from 'lodash/sum.js';
+import {formatDate} from '../../domain/dateText.js';
 import {COLOURS, PAGE} from '../pdf/document.js';
-import {dateText} from './words.js';
 
 const DAY_WIDTH = 50;
 const NAME = {x: PAGE.left + 8, width: PAGE.width - 7 * DAY_WIDTH - 12};
@@ -21,8 +21,8 @@ function drawHead(pdf, {week, dates}) {
   pdf.put(`Week ${week}`, {...NAME, y: top + 10, size: 16, bold: true});
   dates.forEach((date, day) => {
     const column = {x: dayLeft(day), width: DAY_WIDTH, align: 'center'};
-    pdf.put(dateText(date, 'ddd'), {...column, y: top + 4, bold: true});
-    pdf.put(dateText(date, 'D MMM'), {...column, y: top + 21, size: 12});
+    pdf.put(formatDate(date, 'ddd'), {...column, y: top + 4, bold: true});
+    pdf.put(formatDate(date, 'D MMM'), {...column, y: top + 21, size: 12});
   });
   pdf.y = top + HEAD_HEIGHT;
 }

@@ -1,7 +1,8 @@
-import moment from 'moment-timezone';
 import {joinLink} from '../../domain/clients/invites.js';
+import {dateIn} from '../../domain/dates.js';
+import {formatDate} from '../../domain/dateText.js';
 import {firstNameOf} from '../../domain/names.js';
-import {hashOf, newToken} from '../accounts/sessions.js';
+import {createToken, hashToken} from '../accounts/tokens.js';
 import {findUserByEmail} from '../accounts/users.js';
 import {conflict} from '../errors.js';
 import {enqueue} from '../jobs/queue.js';
@@ -20,10 +21,10 @@ const emailLimit = rateLimit({
 });
 
 async function newLinkToken({db}, code) {
-  const token = newToken();
+  const token = createToken();
   await db
     .insertInto('inviteLinks')
-    .values({tokenHash: hashOf(token), code})
+    .values({tokenHash: hashToken(token), code})
     .execute();
   return token;
 }
@@ -55,7 +56,7 @@ async function send(services, invite) {
       how,
     ],
     ...ways,
-    footnote: `This invite is for you alone, so please don’t forward it. It works until ${moment.tz(expiresAt, tz).format('D MMMM')}. If you weren’t expecting it, you can ignore it.`,
+    footnote: `This invite is for you alone, so please don’t forward it. It works until ${formatDate(dateIn(expiresAt, tz), 'D MMMM')}. If you weren’t expecting it, you can ignore it.`,
   });
   await services.db
     .updateTable('invites')

@@ -9,10 +9,10 @@ import {isSuperseded, OWN_ADDRESS} from '../../domain/clients/schema.js';
 import {addTime, DAY} from '../../domain/dates.js';
 import {fold} from '../../domain/search.js';
 import {withUserLock} from '../accounts/users.js';
+import {recordAccess} from '../clients/accessHistory.js';
 import {changeRecord, createClients, updateClient} from '../clients/records.js';
 import {conflict, invalid} from '../errors.js';
 import {announceChange} from '../live/announce.js';
-import {recordAccess} from '../plugins/accessHistory.js';
 import {findInviteOf, voidInvite} from './queries.js';
 
 const WHERE_THEY_ARE = {

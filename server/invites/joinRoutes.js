@@ -2,7 +2,7 @@ import {secretToken, signupSchema} from '../../domain/accounts/schema.js';
 import {inviteCode} from '../../domain/clients/invites.js';
 import {z} from '../../domain/fields.js';
 import {signInAnswer} from '../accounts/answers.js';
-import {answerSignIn} from '../accounts/sessions.js';
+import {completeSignIn} from '../accounts/sessionTransport.js';
 import {listOf, noContent, wholeList} from '../answers.js';
 import {anyClient, anyone} from '../policies.js';
 import {checkAnswer, secondInviteAnswer} from './answers.js';
@@ -63,7 +63,7 @@ export default async function joinRoutes(app) {
     },
     async ({body}, reply) => {
       const user = await redeemInvite(services, body);
-      return answerSignIn(services, reply, user.id, body);
+      return completeSignIn(services, reply, user.id, body);
     },
   );
 

@@ -17,7 +17,7 @@ const byEmail = wrongCodesAnHour('invite-codes', 10);
 // A whole clinic may be behind one IP address.
 const byIp = wrongCodesAnHour('invite-checks', 60);
 
-export async function requireLiveInvite(services, codeOrToken) {
+async function requireLiveInvite(services, codeOrToken) {
   const invite = await findLiveInvite(services, codeOrToken);
   if (!invite) throw invalidInvite();
   return invite;

@@ -1,5 +1,5 @@
 import {INVALID_INVITE} from '../../domain/clients/invites.js';
-import {hashOf} from '../accounts/sessions.js';
+import {hashToken} from '../accounts/tokens.js';
 import {invalid} from '../errors.js';
 
 export const invalidInvite = () =>
@@ -22,7 +22,7 @@ export function findLiveInvite(services, {code, token}) {
     services.db
       .selectFrom('inviteLinks')
       .select('code')
-      .where('tokenHash', '=', hashOf(token));
+      .where('tokenHash', '=', hashToken(token));
   return liveInvites(services)
     .where('code', '=', token ? codeOfLink() : code)
     .executeTakeFirst();

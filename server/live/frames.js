@@ -3,11 +3,11 @@ import {recordId, z} from '../../domain/fields.js';
 import {messageSchema, readSchema} from '../../domain/messages/schema.js';
 import {TYPING_EVERY_MS} from '../../domain/messages/socket.js';
 import {requireClient, requireWritable} from '../clients/access.js';
+import {recordAccess} from '../clients/accessHistory.js';
 import {Refusal} from '../errors.js';
 import {markRead} from '../messages/reading.js';
 import {sendMessage} from '../messages/sending.js';
 import {markNoticesSeen} from '../notifications/emails.js';
-import {recordAccess} from '../plugins/accessHistory.js';
 import {checked} from '../plugins/schemas.js';
 import {announce} from './announce.js';
 

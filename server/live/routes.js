@@ -1,4 +1,4 @@
-import {tokenOf} from '../accounts/sessions.js';
+import {getRequestToken} from '../accounts/sessionTransport.js';
 import {signedIn} from '../policies.js';
 import {openConnection} from './connection.js';
 import {startHub} from './hub.js';
@@ -19,7 +19,7 @@ export default async function liveRoutes(app) {
         services,
         socket,
         request.user,
-        tokenOf(request),
+        getRequestToken(request),
       );
       socket.on('close', hub.add(connection));
       // A sign-out during the handshake was announced before the hub knew this socket.

@@ -4,6 +4,7 @@ import {shownName} from '../accounts/shownName.js';
 import {pageOf} from '../answers.js';
 import {prepared} from '../database/prepared.js';
 import {forbidden} from '../errors.js';
+import {findPublishedProgrammeId} from '../programmes/queries.js';
 
 /** What an answer says of the log `l`. */
 export const LOG_COLUMNS = `
@@ -38,10 +39,6 @@ const findPublishedWorkout = prepared(`
   json_array_elements(p.outline -> 'workouts') with ordinality o (workout, place)
   where w.client_id = $1 and w.workout_id = $2 and o.workout ->> 'id' = $2`);
 
-const findPublishedProgramme = prepared(
-  `select id from programmes where client_id = $1 and status = 'published'`,
-);
-
 /** The workout that a log names and its version, if that was ever published to the client. */
 export async function requireWorkout(
   {db},
@@ -67,13 +64,16 @@ export async function requireLog({db}, client, id) {
 export async function readLog(services, client, id) {
   const log = await requireLog(services, client, id);
   const {workout, version} = await requireWorkout(services, log);
-  const [published] = await findPublishedProgramme(services.db, client.id);
+  const publishedProgrammeId = await findPublishedProgrammeId(
+    services,
+    client.id,
+  );
   return {
     ...log,
     targets: targetsOn(version, workout, log.dueDate),
     programmeTitle: version.title,
     week: nearestWeek(version, log.dueDate),
-    client: {...client, publishedProgrammeId: published?.id ?? null},
+    client: {...client, publishedProgrammeId},
   };
 }
 

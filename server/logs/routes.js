@@ -13,9 +13,10 @@ import {
   theClient,
 } from '../policies.js';
 import {logAnswer, logWithTargetsAnswer, soreReportAnswer} from './answers.js';
+import {correctLog} from './corrections.js';
 import {clearFlag} from './painFlags.js';
 import {listLogs, readLog} from './queries.js';
-import {correctLog, saveLog} from './saving.js';
+import {saveLog} from './saving.js';
 import {reportSoreness} from './soreness.js';
 
 const tags = ['Logs'];

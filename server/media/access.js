@@ -18,14 +18,11 @@ const THEIR_UPLOAD = `(media.owner_id = $2
 const ON_USABLE_EXERCISE = `exists (
   select from exercises e where e.media_url = $1 and ${usableBy('$2')})`;
 
-// Looking for the id in the text spares parsing every version that was published.
 const PRESCRIBED_TO_THEM = `exists (
   select from clients c
   join publications pub on pub.client_id = c.id
-  join programme_exercises pe on pe.programme_id = pub.programme_id
-  join exercises e on e.id = pe.exercise_id
-  join programme_versions v on v.programme_id = pub.programme_id and v.version = pub.version
-  where c.user_id = $2 and e.media_url = $1 and strpos(v.workouts::text, e.id::text) > 0)`;
+  join exercises e on e.id = any(pub.exercise_ids)
+  where c.user_id = $2 and e.media_url = $1)`;
 
 const findVisible = prepared(`
   select from media where url = $1

@@ -6,6 +6,7 @@ import {
 } from '../../domain/notes/summary.js';
 import {daysOf} from '../../domain/schedule.js';
 import {prepared} from '../database/prepared.js';
+import {findExercises} from '../exercises/queries.js';
 import {loadSchedule} from '../programmes/scheduleFacts.js';
 
 /** How far before the note to look for baseline pain scores and loads. */
@@ -24,13 +25,9 @@ const findSoreReports = prepared(`
   select reported_at as at, pain, comment
   from sore_reports where client_id = $1 and reported_at > $2`);
 
-const findExercises = prepared(
-  'select id, name from exercises where id = any($1)',
-);
-
-async function addExerciseNames({db}, loadGains) {
+async function addExerciseNames(services, loadGains) {
   const exercises = await findExercises(
-    db,
+    services,
     loadGains.map(({exerciseId}) => exerciseId),
   );
   const namesById = new Map(exercises.map(({id, name}) => [id, name]));

@@ -1,5 +1,6 @@
 import plugin from 'fastify-plugin';
-import {authenticate, tokenOf} from '../accounts/sessions.js';
+import {authenticate} from '../accounts/sessions.js';
+import {getRequestToken} from '../accounts/sessionTransport.js';
 import {requireClient, requireWritable} from '../clients/access.js';
 import {forbidden} from '../errors.js';
 import {onlyViews} from '../policies.js';
@@ -22,7 +23,7 @@ export default plugin(async function access(app) {
     if (!roles) return;
     request.user = await authenticate(
       services,
-      tokenOf(request),
+      getRequestToken(request),
       request.headers['x-stepwell-user'],
     );
     if (!roles.includes(request.user.role)) throw forbidden();

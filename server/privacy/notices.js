@@ -1,9 +1,10 @@
-import moment from 'moment-timezone';
 import {erasureAt} from '../../domain/accounts/rules.js';
+import {dateIn} from '../../domain/dates.js';
+import {formatDate} from '../../domain/dateText.js';
 import {Refusal} from '../errors.js';
 
 const erasureDay = ({deletionRequestedAt, tz}) =>
-  moment.tz(erasureAt(deletionRequestedAt), tz).format('D MMMM YYYY');
+  formatDate(dateIn(erasureAt(deletionRequestedAt), tz));
 
 export const deletionNotice = (user) =>
   new Refusal(

@@ -1,5 +1,6 @@
-import {answerSignOut} from '../accounts/sessions.js';
+import {completeSignOut} from '../accounts/sessionTransport.js';
 import {byId, noContent} from '../answers.js';
+import {describeAttachment, sendAttachment} from '../attachments.js';
 import {careTeam, clientAt, signedIn} from '../policies.js';
 import {requestDeletion} from './deletion.js';
 import {exportOwnData, exportRecord} from './export.js';
@@ -7,20 +8,27 @@ import {exportOwnData, exportRecord} from './export.js';
 const tags = ['Account'];
 const config = {access: signedIn};
 
-const sendZip = (reply, zip) =>
-  reply
-    .type('application/zip')
-    .header('content-disposition', 'attachment; filename="stepwell.zip"')
-    .send(zip);
+const EXPORT_FILE_NAME = 'stepwell.zip';
 
 export default async function privacyRoutes(app) {
   const {services} = app;
 
   app.get(
     '/me/export',
-    {config, schema: {tags, summary: 'Your records and media, as a zip'}},
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Your records and media, as a zip',
+        response: describeAttachment('zip'),
+      },
+    },
     async ({user}, reply) =>
-      sendZip(reply, await exportOwnData(services, user)),
+      sendAttachment(
+        reply,
+        EXPORT_FILE_NAME,
+        await exportOwnData(services, user),
+      ),
   );
 
   app.get(
@@ -31,10 +39,15 @@ export default async function privacyRoutes(app) {
         tags: ['Privacy'],
         summary: 'A client’s whole record and its photos, as a zip',
         params: byId,
+        response: describeAttachment('zip'),
       },
     },
     async ({user, client}, reply) =>
-      sendZip(reply, await exportRecord(services, user, client.id)),
+      sendAttachment(
+        reply,
+        EXPORT_FILE_NAME,
+        await exportRecord(services, user, client.id),
+      ),
   );
 
   app.post(
@@ -49,7 +62,7 @@ export default async function privacyRoutes(app) {
     },
     async ({user}, reply) => {
       await requestDeletion(services, user);
-      return answerSignOut(reply);
+      return completeSignOut(reply);
     },
   );
 }

@@ -64,6 +64,12 @@ export async function publishNow(
   };
 }
 
+/** Throws 400 unless `content`, `{weeks, workouts}`, can be published. */
+export function requirePublishable(content) {
+  const problems = publishProblems(content);
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+}
+
 /** Needs the client's lock. With `onStart`, a start date still to come is waited for. */
 export async function publishOrSchedule(
   services,
@@ -72,8 +78,7 @@ export async function publishOrSchedule(
   {onStart, ...from},
 ) {
   const {id, version, startDate, status, publishedVersion} = programme;
-  const problems = publishProblems(programme);
-  if (Object.keys(problems).length > 0) throw invalid(problems);
+  requirePublishable(programme);
   if (status === 'published' && publishedVersion === version) return programme;
   if (!onStart || startDate <= dateIn(services.clock.now(), client.tz)) {
     return publishNow(services, client, programme, from);

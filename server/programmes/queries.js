@@ -25,6 +25,10 @@ const findSummaries = prepared(`
   where p.client_id = $1
   order by v.saved_at desc`);
 
+const findPublished = prepared(
+  `select id from programmes where client_id = $1 and status = 'published'`,
+);
+
 export const withProgrammeIds = (programme) => ({
   ...programme,
   workouts: programme.workouts.map((workout) => ({
@@ -51,3 +55,8 @@ export async function readProgramme(services, {role}, id, version) {
 
 export const listProgrammes = ({db}, {role}, clientId) =>
   findSummaries(db, clientId, role);
+
+export async function findPublishedProgrammeId({db}, clientId) {
+  const [programme] = await findPublished(db, clientId);
+  return programme?.id ?? null;
+}

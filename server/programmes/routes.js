@@ -1,5 +1,6 @@
-import {recordId, text, z} from '../../domain/fields.js';
+import {recordId, z} from '../../domain/fields.js';
 import {LIMITS} from '../../domain/limits.js';
+import {messageText} from '../../domain/messages/schema.js';
 import {
   programmeSchema,
   versionNumber,
@@ -19,7 +20,7 @@ const saveSchema = programmeSchema.extend({
     .literal([true, false, 'onStart'])
     .default(false)
     .describe('"onStart" waits for the start date'),
-  message: text(4000)
+  message: messageText
     .default('')
     .describe('Posted in the client’s thread on publishing'),
 });

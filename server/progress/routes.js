@@ -1,7 +1,7 @@
 import {wholeNumber, z} from '../../domain/fields.js';
 import {WEEK_COUNTS} from '../../domain/progress/period.js';
 import {byId} from '../answers.js';
-import {pdfAnswer, sendPdf} from '../pdf/reply.js';
+import {describeAttachment, sendAttachment} from '../attachments.js';
 import {careTeam, careTeamOrClient, clientAt} from '../policies.js';
 import {progressAnswer} from './answers.js';
 import {DECIMAL_SEPARATORS, streamLogsCsv} from './csv.js';
@@ -18,13 +18,6 @@ const periodQuery = z.object({
     .default(52)
     .describe('Monday to Sunday, ending with the current week'),
 });
-
-const csvAnswer = {
-  200: {
-    description: 'A CSV file in UTF-8',
-    content: {'text/csv': {schema: z.string()}},
-  },
-};
 
 export default async function progressRoutes(app) {
   const {services} = app;
@@ -53,12 +46,12 @@ export default async function progressRoutes(app) {
         summary: 'A one-page progress report',
         params: byId,
         querystring: periodQuery,
-        response: pdfAnswer,
+        response: describeAttachment('pdf'),
       },
     },
     async ({user, client, query}, reply) => {
       const bytes = await createReport(services, user, client, query.weeks);
-      return sendPdf(reply, bytes, 'progress.pdf');
+      return sendAttachment(reply, 'progress.pdf', bytes);
     },
   );
 
@@ -76,7 +69,7 @@ export default async function progressRoutes(app) {
             .default('point')
             .describe('With "comma", columns are separated by semicolons'),
         }),
-        response: csvAnswer,
+        response: describeAttachment('csv'),
       },
     },
     async ({user, client, query}, reply) => {
@@ -84,10 +77,7 @@ export default async function progressRoutes(app) {
         units: user.units,
         decimal: query.decimal,
       });
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="logs.csv"')
-        .send(stream);
+      return sendAttachment(reply, 'logs.csv', stream);
     },
   );
 }

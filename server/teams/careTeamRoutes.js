@@ -2,11 +2,8 @@ import {recordId, z} from '../../domain/fields.js';
 import {handOverSchema} from '../../domain/teams/schema.js';
 import {byId, noContent} from '../answers.js';
 import {anyPro, careTeam, clientAt} from '../policies.js';
-import {
-  addToCareTeam,
-  handOverClients,
-  removeFromCareTeam,
-} from './careTeams.js';
+import {addToCareTeam, removeFromCareTeam} from './careTeams.js';
+import {handOverClients} from './handOver.js';
 
 const tags = ['Teams'];
 const clientInPath = clientAt('params.id');

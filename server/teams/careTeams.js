@@ -1,20 +1,15 @@
-import uniq from 'lodash/uniq.js';
 import {MAX_CARE_TEAM_SIZE} from '../../domain/teams/schema.js';
-import {requireWritable} from '../clients/access.js';
+import {recordAccess} from '../clients/accessHistory.js';
 import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
-import {copyRules} from '../engagement/handOver.js';
 import {conflict, forbidden, Refusal} from '../errors.js';
 import {
   announceChange,
   announceThreadChange,
   announceTo,
 } from '../live/announce.js';
-import {queueEmail} from '../mail/send.js';
 import {notify} from '../notifications/notify.js';
-import {recordAccess} from '../plugins/accessHistory.js';
 import {removeScheduleAuthor} from '../programmes/scheduling.js';
-import {buildHandOverEmail} from './emails.js';
 import {lockTeammate} from './locks.js';
 
 const lockClientRows = prepared(
@@ -42,7 +37,7 @@ const reassignInvites = prepared(`
  * Locks and returns the clients, each with `proIds`. Access is checked after
  * locking, so two professionals cannot remove each other concurrently.
  */
-async function lockOwnClients({db}, pro, clientIds) {
+export async function lockOwnClients({db}, pro, clientIds) {
   await lockClientRows(db, clientIds);
   const clients = await findClientsWithCareTeam(db, clientIds);
   const ownClients = clients.filter(({proIds}) => proIds.includes(pro.id));
@@ -55,7 +50,7 @@ async function announceCareTeamChange(services, clientIds) {
   await announceThreadChange(services, ...clientIds);
 }
 
-const recordCareTeamChange = (services, pro, clientIds) =>
+export const recordCareTeamChange = (services, pro, clientIds) =>
   recordAccess(services, {
     clientIds,
     proId: pro.id,
@@ -64,7 +59,7 @@ const recordCareTeamChange = (services, pro, clientIds) =>
   });
 
 /** Adds `proId` to the care teams of the locked `clients` that lack it. */
-async function grantAccess(services, proId, clients) {
+export async function grantAccess(services, proId, clients) {
   const newClients = clients.filter(({proIds}) => !proIds.includes(proId));
   if (newClients.length === 0) return;
   const fullClient = newClients.find(
@@ -132,23 +127,3 @@ export async function removeFromSharedCareTeams(services, pro, memberId) {
   await revokeAccess(services, memberId, clientIds);
   await recordCareTeamChange(services, pro, clientIds);
 }
-
-/** `options` matches handOverSchema. Hands over every client or none. */
-export const handOverClients = (outer, pro, options) =>
-  inTransaction(outer, async (services) => {
-    const clientIds = uniq(options.clientIds);
-    const teammate = await lockTeammate(services, pro, options.toProId);
-    const clients = await lockOwnClients(services, pro, clientIds);
-    clients.forEach(requireWritable);
-
-    await grantAccess(services, teammate.id, clients);
-    if (options.copyRules) await copyRules(services, pro, teammate, clients);
-    if (!options.stayOnCareTeam)
-      await revokeAccess(services, pro.id, clientIds);
-    await recordCareTeamChange(services, pro, clientIds);
-    await queueEmail(
-      services,
-      teammate,
-      buildHandOverEmail(services.settings, pro, clientIds.length),
-    );
-  });

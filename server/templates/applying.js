@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {requireClient, requireWritable} from '../clients/access.js';
+import {recordAccess} from '../clients/accessHistory.js';
 import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
-import {recordAccess} from '../plugins/accessHistory.js';
+import {findPublishedProgrammeId} from '../programmes/queries.js';
 import {saveProgramme} from '../programmes/saving.js';
 import {readTemplate} from './queries.js';
 
@@ -12,14 +13,9 @@ const nameCopies = prepared(`
   select distinct client_id, md5($2 || client_id::text)::uuid as id
   from unnest($1::uuid[]) client_id order by client_id`);
 
-const findPublishedProgrammes = prepared(`
-  select id from programmes where client_id = $1 and status = 'published'`);
-
 /** With a published programme, returns 'onStart' so that it runs until the copy's start date. */
-async function getPublishMode(db, clientId) {
-  const published = await findPublishedProgrammes(db, clientId);
-  return published.length > 0 ? 'onStart' : true;
-}
+const getPublishMode = async (services, clientId) =>
+  (await findPublishedProgrammeId(services, clientId)) ? 'onStart' : true;
 
 /** Gives each client a programme of their own, or none of them one. */
 export const applyTemplate = (
@@ -48,8 +44,7 @@ export const applyTemplate = (
     )) {
       const client = await requireClient(services, pro, clientId);
       requireWritable(client);
-      const publishMode =
-        publish && (await getPublishMode(services.db, clientId));
+      const publishMode = publish && (await getPublishMode(services, clientId));
       programmes.push(
         await saveProgramme(services, pro, client, {
           ...content,

@@ -10,13 +10,8 @@ import {exerciseAnswer} from '../exercises/answers.js';
 import {anyPro} from '../policies.js';
 import {programmeSummaryAnswer, workoutAnswer} from '../programmes/answers.js';
 import {applyTemplate} from './applying.js';
-import {
-  createTemplate,
-  deleteTemplate,
-  listTemplates,
-  readTemplate,
-  updateTemplate,
-} from './queries.js';
+import {listTemplates, readTemplate} from './queries.js';
+import {createTemplate, deleteTemplate, updateTemplate} from './saving.js';
 
 const tags = ['Templates'];
 const config = {access: anyPro};

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {SESSION_COOKIE} from '../../server/accounts/sessions.js';
+import {SESSION_COOKIE} from '../../server/accounts/sessionTransport.js';
 import {DESK, expect, test} from '../support/browser.js';
 import {picture} from '../support/media.js';
 import {deploy} from '../support/production.js';

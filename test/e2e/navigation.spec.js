@@ -1,4 +1,4 @@
-import {SESSION_COOKIE} from '../../server/accounts/sessions.js';
+import {SESSION_COOKIE} from '../../server/accounts/sessionTransport.js';
 import {DESK, expect, test} from '../support/browser.js';
 import {addExercise} from '../support/records.js';
 import {press, proveAddress} from '../support/signInSteps.js';

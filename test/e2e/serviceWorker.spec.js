@@ -1,7 +1,7 @@
 // Runs against the production entry, so TLS and the content security policy apply.
 import {cp, readdir, readFile, realpath, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {SESSION_COOKIE} from '../../server/accounts/sessions.js';
+import {SESSION_COOKIE} from '../../server/accounts/sessionTransport.js';
 import {test as base, expect} from '../support/browser.js';
 import {launchOptions} from '../support/chromium.js';
 import {deploy} from '../support/production.js';

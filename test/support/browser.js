@@ -1,6 +1,6 @@
 // Playwright's `test`, with the real server and the built browser app.
 import {test as base, expect} from '@playwright/test';
-import {SESSION_COOKIE} from '../../server/accounts/sessions.js';
+import {SESSION_COOKIE} from '../../server/accounts/sessionTransport.js';
 import browserApp from '../../server/browserApp.js';
 import {START, startServer} from './server.js';
 

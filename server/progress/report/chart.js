@@ -6,7 +6,7 @@ import {
   positionPoints,
 } from '../../../domain/charts/points.js';
 import {daysBetween} from '../../../domain/dates.js';
-import {dateText} from '../../handout/words.js';
+import {formatDate} from '../../../domain/dateText.js';
 import {COLOURS, PAGE} from '../../pdf/document.js';
 import {putLine} from './text.js';
 
@@ -66,7 +66,7 @@ function drawAxes(pdf, {from, to, max, formatValue}, {getDateX, getY}) {
   const maxTickCount = Math.floor(PLOT.width / DATE_LABEL_WIDTH);
   const {unit, dates} = getDateTicks(from, to, maxTickCount);
   for (const date of dates) {
-    putLine(pdf, dateText(date, unit === 'month' ? 'MMM YYYY' : 'D MMM'), {
+    putLine(pdf, formatDate(date, unit === 'month' ? 'MMM YYYY' : 'D MMM'), {
       ...LABEL,
       x: getDateX(date) - DATE_LABEL_WIDTH / 2,
       y: getY(0) + 5,

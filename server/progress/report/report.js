@@ -1,9 +1,10 @@
 import sumBy from 'lodash/sumBy.js';
+import {formatDate} from '../../../domain/dateText.js';
 import {selectPeriod} from '../../../domain/progress/period.js';
 import {getAdherence} from '../../../domain/schedule.js';
-import {dateText, joined} from '../../handout/words.js';
 import {listMeasures} from '../../measures/queries.js';
 import {COLOURS, PAGE, Pdf} from '../../pdf/document.js';
+import {joinParts} from '../../pdf/text.js';
 import {readProgress} from '../queries.js';
 import {drawChart} from './chart.js';
 import {drawExerciseTable, drawMeasureTable} from './tables.js';
@@ -116,9 +117,9 @@ export async function createReport(services, pro, client, weekCount) {
     title: 'Progress report',
     subtitle: [
       client.name,
-      `${dateText(progress.from)} to ${dateText(progress.to)}`,
+      `${formatDate(progress.from)} to ${formatDate(progress.to)}`,
     ],
-    footer: joined(`Printed ${dateText(progress.to)}`, pro.name),
+    footer: joinParts(`Printed ${formatDate(progress.to)}`, pro.name),
   });
 
   drawProfile(pdf, profile);

@@ -1,3 +1,4 @@
+import {formatDate} from '../../../domain/dateText.js';
 import {numberText} from '../../../domain/doseText.js';
 import {isTargetMet} from '../../../domain/measures/criteria.js';
 import {appendUnit} from '../../../domain/measures/units.js';
@@ -5,7 +6,6 @@ import {
   filterMeasured,
   summariseExercise,
 } from '../../../domain/progress/metrics.js';
-import {dateText} from '../../handout/words.js';
 import {COLOURS, PAGE} from '../../pdf/document.js';
 import {NO_VALUE, putLine} from './text.js';
 
@@ -60,7 +60,7 @@ function toMeasureRow(measure) {
   const targetSuffix = isTargetMet(measure) ? ' (met)' : '';
   return [
     name,
-    dateText(values.at(-1).date, 'D MMM YYYY'),
+    formatDate(values.at(-1).date, 'D MMM YYYY'),
     formatValue(values[0].value),
     formatValue(values.at(-1).value),
     target === null ? NO_VALUE : formatValue(target) + targetSuffix,
