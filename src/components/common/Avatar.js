@@ -1,15 +1,8 @@
 import {Avatar as BaseAvatar} from '@rneui/themed';
 import {View} from 'react-native';
+import {getInitials} from '../../../domain/names.js';
 import {makeStyles} from '../../assets/styles/index.js';
 import Text from './Text.js';
-
-function initialsOf(name) {
-  const [first, ...rest] = name.trim().split(/\s+/);
-  return [first, rest.at(-1)]
-    .map((word) => [...(word ?? '')][0])
-    .join('')
-    .toUpperCase();
-}
 
 /** Initials in a circle. `onTint` keeps it visible on a selected row. */
 export default function Avatar({name, size = 44, onTint}) {
@@ -27,7 +20,7 @@ export default function Avatar({name, size = 44, onTint}) {
             align="center"
             style={{fontSize: size * 0.36, lineHeight: size}}
           >
-            {initialsOf(name)}
+            {getInitials(name)}
           </Text>
         }
         containerStyle={onTint ? styles.onTint : styles.circle}
