@@ -4,6 +4,7 @@ import {withUserLock} from '../accounts/users.js';
 import {archiveClient} from '../clients/archiving.js';
 import {changeRecord, updateClient} from '../clients/records.js';
 import {conflict} from '../errors.js';
+import {recordErasedSessions} from '../privacy/erasedSessions.js';
 import {inviteClient} from './issuing.js';
 import {transferPreparedData} from './transfer.js';
 
@@ -18,6 +19,8 @@ const removeAccount = (outer, clientId) =>
     }
     await archiveClient(services, clientId, DETACHED);
     await updateClient(services, clientId, {userId: null});
+    // Makes their devices delete drafts and logs that hold this record's programme.
+    await recordErasedSessions(services.db, client.userId);
     await services.db
       .deleteFrom('users')
       .where('id', '=', client.userId)

@@ -4,7 +4,9 @@ import {prepared} from '../database/prepared.js';
 export const recordErasedSessions = prepared(`
   insert into erased_sessions (fingerprint)
   select sha256(token_hash || convert_to(id::text, 'UTF8'))
-  from users, unnest(ended_token_hashes) as token_hash
+  from users, unnest(
+    ended_token_hashes || array(select s.token_hash from sessions s where s.user_id = $1)
+  ) as token_hash
   where id = $1
   on conflict do nothing`);
 

@@ -17,7 +17,7 @@ export const createErasureNotice = () =>
   new Refusal(
     403,
     'account_deleted',
-    'You asked for this account to be deleted, and its data has been erased.',
+    'This account has been deleted, so it can’t be opened.',
   );
 
 export const deletionEmail = (user) => ({

@@ -4,7 +4,7 @@ import {actAs} from '../../dev/server/people.js';
 import {ERASURE_DAYS} from '../../domain/accounts/rules.js';
 import {addTime, DAY} from '../../domain/dates.js';
 import {checkSession} from '../../src/store/session/thunks.js';
-import {startServer} from '../support/server.js';
+import {startServer, uniqueEmail} from '../support/server.js';
 import {cutNetwork, launch} from './support/app.js';
 import {createDevice} from './support/device.js';
 
@@ -13,7 +13,8 @@ after(() => server.stop());
 
 /** A client's app that is offline, with one draft and one outbox item. */
 async function launchWithUnsentWork(t) {
-  const client = await server.addClient(await server.addPro());
+  const pro = await server.addPro();
+  const client = await server.addClient(pro);
   const app = await launch(t, createDevice(server));
   await app.signIn(await actAs(server.app, client.id));
   const restoreNetwork = cutNetwork(t);
@@ -30,7 +31,7 @@ async function launchWithUnsentWork(t) {
     return Object.keys(await app.services.storage.readAll(prefix)).length;
   }
 
-  return {app, client, reconnect, countStored};
+  return {app, pro, client, reconnect, countStored};
 }
 
 test('a deletion requested on another device clears this device’s outbox and drafts', async (t) => {
@@ -47,6 +48,18 @@ test('a device that reconnects only after the erasure clears them too', async (t
   await client.post('/me/deletion');
   server.clock.moveTo(addTime(server.clock.now(), (ERASURE_DAYS + 1) * DAY));
   await server.runJobs();
+
+  await reconnect();
+  assert.equal(await countStored('outbox/'), 0);
+  assert.equal(await countStored('draft/'), 0);
+});
+
+test('detaching the wrong person clears their device’s outbox and drafts', async (t) => {
+  const {pro, client, reconnect, countStored} = await launchWithUnsentWork(t);
+  await pro.post(`/clients/${client.clientId}/detach`, {
+    name: 'Sam Rivera',
+    email: uniqueEmail(),
+  });
 
   await reconnect();
   assert.equal(await countStored('outbox/'), 0);
