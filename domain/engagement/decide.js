@@ -6,11 +6,11 @@
 //   lastLog             {completedAt, pain} or null; also lastLogReceivedAt, hasLoggedProgramme
 //   highPains           the last days' high scores, oldest first: {at, workoutName}
 //   firings             each rule's latest: {ruleId, type, setting, occasion, firedAt}
-// Before `decide`, it also needs lastProMessageAt and what `withSchedule` adds.
+// Before `decide`, it also needs lastProMessageAt, lastSoreReportAt and what `withSchedule` adds.
 import {addDays, dateIn, datesBetween, earliestOf} from '../dates.js';
 import {firstNameOf} from '../names.js';
 import {breakOn, calendarOf} from '../schedule.js';
-import {quietDays} from './history.js';
+import {countInactiveDays} from './history.js';
 import {fillTemplate} from './template.js';
 import {RULE_TYPES} from './types/index.js';
 
@@ -74,7 +74,7 @@ function inWords(workouts) {
 export const valuesFor = (rule, client, now, {days, workouts}) => ({
   firstName: firstNameOf(client.name),
   proName: rule.proName,
-  days: days ?? quietDays(client, now),
+  days: days ?? countInactiveDays(client, now),
   workout: inWords(workouts ?? nextWorkouts(client, now)),
 });
 

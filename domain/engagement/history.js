@@ -1,4 +1,11 @@
-import {addDays, DAY, instantAt, latestOf, timeBetween} from '../dates.js';
+import {
+  addDays,
+  dateIn,
+  DAY,
+  instantAt,
+  latestOf,
+  timeBetween,
+} from '../dates.js';
 
 export const settingOf = (rule) => String(rule.thresholdDays ?? rule.timeOfDay);
 
@@ -17,23 +24,28 @@ export const lastFiring = (field, rule, {firings}) =>
       .map((firing) => firing[field]),
   );
 
-/** The instant from which a client has been expected to log, and hasn't. */
-export function quietSince(
+/** The instant that stands for `date` in a wait. Midnight would make check-ins wake the client. */
+export const getMorning = (date, tz) => instantAt(date, '09:00', tz);
+
+/** The instant from which a client is expected to log. It can be later today than `now`. */
+export function getInactivityStart(
   {tz, lastLog, hasLoggedProgramme, programme, joinedAt, breaks},
   now,
 ) {
-  const returns = breaks
-    .filter(({to}) => to != null)
-    .map(({to, endedAt}) => endedAt ?? instantAt(addDays(to, 1), '00:00', tz))
-    .filter((instant) => instant <= now);
+  const resumeTimes = breaks
+    .filter(({to}) => to != null && to < dateIn(now, tz))
+    .map(({to, endedAt}) => endedAt ?? getMorning(addDays(to, 1), tz));
   const start = hasLoggedProgramme
     ? null
-    : latestOf(joinedAt, instantAt(programme.startDate, '00:00', tz));
-  return latestOf(lastLog?.completedAt, start, ...returns);
+    : latestOf(joinedAt, getMorning(programme.startDate, tz));
+  return latestOf(lastLog?.completedAt, start, ...resumeTimes);
 }
 
-export const quietDays = (client, now) =>
-  Math.max(0, Math.floor(timeBetween(quietSince(client, now), now) / DAY));
+export const countInactiveDays = (client, now) =>
+  Math.max(
+    0,
+    Math.floor(timeBetween(getInactivityStart(client, now), now) / DAY),
+  );
 
 /** What a client's history keeps of a decided message. */
 export const firingsOf = ({fired}, firedAt) =>

@@ -77,6 +77,7 @@ const findSchedules = prepared(`
       from logs where client_id = c.id and due_date >= c.since
     ) as logs,
     (select last_pro_message_at from threads where client_id = c.id),
+    (select max(reported_at) from sore_reports where client_id = c.id) as last_sore_report_at,
     (select notification_settings from users
       where id = (select user_id from clients where id = c.id))
   from unnest($1::uuid[], $2::date[]) with ordinality as c (id, since, position)

@@ -5,50 +5,62 @@ import {
   dateIn,
   datesBetween,
   DAY,
-  instantAt,
   latestOf,
   timeBetween,
 } from '../../dates.js';
 import {lastDayOf} from '../../schedule.js';
-import {lastFiring, quietSince} from '../history.js';
+import {getInactivityStart, getMorning, lastFiring} from '../history.js';
 import {toTheMinute} from '../runs.js';
 
 export const setting = 'thresholdDays';
 export const isCheckIn = true;
 
 /** When the wait for the next check-in began, or null if no more are to go. */
-function waitingSince(rule, client, now) {
+function getWaitStart(rule, client, now) {
   const firedAt = lastFiring('firedAt', rule, client);
   if (firedAt && dateIn(firedAt, client.tz) > lastDayOf(client.programme))
     return null;
-  return latestOf(quietSince(client, now), firedAt && toTheMinute(firedAt));
+  return latestOf(
+    getInactivityStart(client, now),
+    // A sore report already answers the question that a check-in would ask.
+    client.lastSoreReportAt,
+    firedAt && toTheMinute(firedAt),
+  );
+}
+
+/** Returns the latest local date whose morning is at or before `now`. */
+function getLastMorningDate({tz}, now) {
+  const today = dateIn(now, tz);
+  return getMorning(today, tz) <= now ? today : addDays(today, -1);
 }
 
 export function chanceAt(rule, client, now) {
-  const since = waitingSince(rule, client, now);
+  const since = getWaitStart(rule, client, now);
   return since && timeBetween(since, now) >= rule.thresholdDays * DAY
     ? since
     : null;
 }
 
 export const scheduleSince = (rule, client, now) =>
-  dateIn(rule.onlyIfMissed ? quietSince(client, now) : now, client.tz);
+  dateIn(rule.onlyIfMissed ? getInactivityStart(client, now) : now, client.tz);
 
-const hasMissed = (rule, client, now) =>
+const hasMissedWorkout = (rule, client, now) =>
   datesBetween(
     scheduleSince(rule, client, now),
-    addDays(dateIn(now, client.tz), -1),
+    addDays(getLastMorningDate(client, now), -1),
   ).some((date) => client.dayOn(date).due.some(({log}) => !log));
 
 export const confirm = (rule, client, now, since) =>
-  !rule.onlyIfMissed || hasMissed(rule, client, now) ? {occasion: since} : null;
+  !rule.onlyIfMissed || hasMissedWorkout(rule, client, now)
+    ? {occasion: since}
+    : null;
 
 export function nextChance(rule, client, now) {
-  const since = waitingSince(rule, client, now);
+  const since = getWaitStart(rule, client, now);
   if (!since) return null;
   const waitEnds = addTime(since, rule.thresholdDays * DAY);
   // Past the wait, only a new day can end a pause or make a workout missed.
   return waitEnds > now
     ? waitEnds
-    : instantAt(addDays(dateIn(now, client.tz), 1), '00:00', client.tz);
+    : getMorning(addDays(getLastMorningDate(client, now), 1), client.tz);
 }

@@ -38,9 +38,9 @@ const fallsDue = {
     const {tz, pause} = client;
     let since =
       logs.at(-1)?.at ??
-      Math.max(client.joinedAt, msAt(client.startDate, '00:00', tz));
+      Math.max(client.joinedAt, msAt(client.startDate, '09:00', tz));
     if (pause && today > pause.to)
-      since = Math.max(since, msAt(plus(pause.to, 1), '00:00', tz));
+      since = Math.max(since, msAt(plus(pause.to, 1), '09:00', tz));
     if (
       now - Math.max(since, ...earlier.map(({at}) => at)) <
       rule.thresholdDays * DAY
@@ -49,7 +49,10 @@ const fallsDue = {
     if (earlier.some(({at}) => dateAt(at, tz) >= endOf(client))) return;
     let hasMissed = false;
     for (let date = dateAt(since, tz); date < today; date = plus(date, 1)) {
-      hasMissed ||= isTrainingDay(client, date) && !isLogged(date);
+      hasMissed ||=
+        isTrainingDay(client, date) &&
+        !isLogged(date) &&
+        now >= msAt(plus(date, 1), '09:00', tz);
     }
     return (hasMissed || !rule.onlyIfMissed) && now;
   },
