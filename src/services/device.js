@@ -60,7 +60,8 @@ import {createContext} from 'react';
  *   ChatInput                 a multiline TextInput that resizes to its text; only a
  *                             desktop browser calls onSubmitEditing, on Enter
  *   DateInput                 {value, onChange, label, placeholder, min, max, clearable,
- *                             disabled, style}; 'YYYY-MM-DD' or null; style is a TextInput's
+ *                             disabled, style}; 'YYYY-MM-DD' or null, or '' after invalid
+ *                             keyboard input; style is a TextInput's
  *   TimeInput                 the same with 'HH:MM', and no min or max
  *   Image                     {uri, label, fit: 'cover' | 'contain', style, onError};
  *                             uri is '/media/…' or a file's; no label means decoration

@@ -108,6 +108,19 @@ describe('the browser’s Device', () => {
     await expect(page.getByRole('status')).toHaveText('["2027-03-01"]');
   });
 
+  for (const [description, keys, expectedValue] of [
+    ['a two-digit year in full', '122226', '2026-12-22'],
+    ['a date with no year as invalid', '1222', ''],
+    ['30 February as invalid', '02302027', ''],
+  ]) {
+    test(`reports ${description} on blur`, async () => {
+      await show('DateInput', {label: 'Date', clearable: true});
+      await page.getByLabel('Date').pressSequentially(keys);
+      await page.getByLabel('Date').blur();
+      await expect(page.getByRole('status')).toHaveText(`["${expectedValue}"]`);
+    });
+  }
+
   test('reports a time on the 24-hour clock, and null when it is cleared', async () => {
     await show('TimeInput', {label: 'Time', clearable: true});
     await page.getByLabel('Time').pressSequentially('0830P');

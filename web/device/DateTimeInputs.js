@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import {useState} from 'react';
 import {
   StyleSheet,
@@ -7,54 +8,66 @@ import {
 
 const LAST_DATE = '9999-12-31';
 
+// Fails every date and time schema, so a form shows an error and saves nothing.
+const INVALID_VALUE = '';
+
+/** `completeValue` turns the browser's non-empty value into the one to report. */
 function PickerInput({
   value,
   onChange,
-  isWhole,
+  completeValue,
   clearable,
   label,
   style,
   ...props
 }) {
-  // What is half typed stays here, so that the form only sees whole values.
-  const [typed, setTyped] = useState(null);
+  // Partial input stays here until blur, so the form shows no error mid-entry.
+  const [partialValue, setPartialValue] = useState(null);
   const colorScheme = useColorScheme();
+
+  function readValue(input) {
+    if (input.value) return completeValue(input.value);
+    return clearable && !input.validity.badInput ? null : INVALID_VALUE;
+  }
+
   return createElement('input', {
     ...props,
     'aria-label': label,
-    value: typed ?? value ?? '',
+    value: partialValue ?? value ?? '',
     style: [styles.input, {colorScheme}, style],
     onChange({target}) {
-      const isReady = target.value
-        ? isWhole(target.value)
-        : clearable && !target.validity.badInput;
-      setTyped(isReady ? null : target.value);
-      if (isReady) onChange(target.value || null);
+      const nextValue = readValue(target);
+      const isComplete = nextValue === (target.value || null);
+      setPartialValue(isComplete ? null : target.value);
+      if (isComplete) onChange(nextValue);
     },
     onBlur(event) {
-      // Emptying the last part of the field raises no change.
-      const {value: text, validity} = event.target;
-      if (clearable && value && !text && !validity.badInput) onChange(null);
-      setTyped(null);
+      const nextValue = readValue(event.target);
+      if (nextValue !== value) onChange(nextValue);
+      setPartialValue(null);
       props.onBlur?.(event);
     },
   });
 }
 
-// While 2027 is being typed, the browser reports the years 0002, 0020 and 0202.
-const hasWholeYear = (date) => !date.startsWith('0');
+// The browser pads the year as it is typed: 2, 20, 202 arrive as 0002, 0020, 0202.
+function completeYear(date) {
+  if (date.startsWith('00'))
+    return moment(date.slice(2), 'YY-MM-DD').format('YYYY-MM-DD');
+  return date.startsWith('0') ? INVALID_VALUE : date;
+}
 
 export const DateInput = ({max, ...props}) => (
   <PickerInput
     {...props}
     type="date"
     max={max ?? LAST_DATE}
-    isWhole={hasWholeYear}
+    completeValue={completeYear}
   />
 );
 
 export const TimeInput = (props) => (
-  <PickerInput {...props} type="time" isWhole={() => true} />
+  <PickerInput {...props} type="time" completeValue={(time) => time} />
 );
 
 const styles = StyleSheet.create({

@@ -23,7 +23,7 @@ export default function ClinicLog({route}) {
   const client = usePlan({clientId}).currentData?.client;
   const query = usePlan({clientId, date: pickedDate});
   const today = useToday(client?.tz);
-  const date = pickedDate ?? today;
+  const date = pickedDate || today;
 
   if (prescription)
     return (

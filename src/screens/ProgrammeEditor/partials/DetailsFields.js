@@ -36,12 +36,18 @@ export default function DetailsFields({
     onChange: (value) =>
       editPlan((current) => ({...current, [field]: value}), {typing: field}),
   });
+  const startDateField = bind('startDate');
+
+  // The week grid needs a valid startDate, so invalid input reverts the field.
+  function changeStartDate(date) {
+    if (date) startDateField.onChange(date);
+  }
 
   return (
     <>
       <Row wrap top gap="md">
         <TextField selectTextOnFocus {...bind('title')} />
-        <DateField {...bind('startDate')} />
+        <DateField {...startDateField} onChange={changeStartDate} />
         <Stepper min={1} max={LIMITS.weeks} {...bind('weeks')} />
       </Row>
       {dayAfter && plan.startDate !== dayAfter && (
@@ -50,7 +56,7 @@ export default function DetailsFields({
             tone="info"
             icon={mdiCalendarArrowRight}
             title={t('programmes.details.follow', {title: running.title})}
-            onPress={() => bind('startDate').onChange(dayAfter)}
+            onPress={() => changeStartDate(dayAfter)}
           />
         </Row>
       )}
