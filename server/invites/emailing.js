@@ -7,7 +7,7 @@ import {findUserByEmail} from '../accounts/users.js';
 import {conflict} from '../errors.js';
 import {enqueue} from '../jobs/queue.js';
 import {announceChange} from '../live/announce.js';
-import {sendNow} from '../mail/send.js';
+import {sendFromJob, sendNow} from '../mail/send.js';
 import {rateLimit} from '../rateLimits.js';
 import {findInviteOf, findLiveInvite} from './queries.js';
 
@@ -45,10 +45,10 @@ async function howToJoin(services, {code, email}) {
   };
 }
 
-async function send(services, invite) {
-  const {name, email, proName, clinicName, expiresAt, tz} = invite;
+async function buildInviteEmail(services, invite) {
+  const {name, proName, clinicName, expiresAt, tz} = invite;
   const {how, ...ways} = await howToJoin(services, invite);
-  await sendNow(services, email, {
+  return {
     subject: `${proName} has invited you to Stepwell`,
     heading: `Hello ${firstNameOf(name)}`,
     paragraphs: [
@@ -57,13 +57,15 @@ async function send(services, invite) {
     ],
     ...ways,
     footnote: `This invite is for you alone, so please don’t forward it. It works until ${formatDate(dateIn(expiresAt, tz), 'D MMMM')}. If you weren’t expecting it, you can ignore it.`,
-  });
-  await services.db
-    .updateTable('invites')
-    .set({emailedAt: services.clock.now()})
-    .where('code', '=', invite.code)
-    .execute();
+  };
 }
+
+const markEmailed = ({db, clock}, {code}) =>
+  db
+    .updateTable('invites')
+    .set({emailedAt: clock.now()})
+    .where('code', '=', code)
+    .execute();
 
 /** `email` is the address that the professional was shown: it goes there or nowhere. */
 export async function emailInvite(services, pro, clientId, email) {
@@ -77,11 +79,12 @@ export async function emailInvite(services, pro, clientId, email) {
   const sender = `${pro.id} ${email}`;
   await emailLimit.spend(services, sender);
   try {
-    await send(services, invite);
+    await sendNow(services, email, await buildInviteEmail(services, invite));
   } catch (error) {
     await emailLimit.refund(services, sender);
     throw error;
   }
+  await markEmailed(services, invite);
   await announceChange(services, clientId);
   return findInviteOf(services, clientId);
 }
@@ -99,5 +102,8 @@ export async function queueInviteEmails(services, clientIds) {
 /** The queued task. An invite that was voided meanwhile isn't sent. */
 export async function emailQueuedInvite(services, {code}) {
   const invite = await findLiveInvite(services, {code});
-  if (invite && !invite.emailedAt) await send(services, invite);
+  if (!invite || invite.emailedAt) return;
+  const content = await buildInviteEmail(services, invite);
+  const isSent = await sendFromJob(services, {to: invite.email, content});
+  if (isSent) await markEmailed(services, invite);
 }

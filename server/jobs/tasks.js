@@ -1,7 +1,7 @@
 import {sweepRules} from '../engagement/sweep.js';
 import {forgetExpired} from '../accounts/expiry.js';
 import {emailQueuedInvite} from '../invites/emailing.js';
-import {sendEmail} from '../mail/send.js';
+import {sendFromJob} from '../mail/send.js';
 import {removeUnusedMedia} from '../media/cleanUp.js';
 import {emailUnread} from '../notifications/emails.js';
 import {
@@ -30,7 +30,7 @@ export const scheduledSteps = {
 
 /** What `enqueue` can name. Each takes the services and its payload. */
 export const queuedTasks = {
-  sendEmail,
+  sendEmail: sendFromJob,
   emailQueuedInvite,
   sendNewPushes,
   retryPushes,

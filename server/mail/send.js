@@ -7,6 +7,24 @@ import {composeEmail} from './layout.js';
 export const sendEmail = ({mailer}, {to, content}) =>
   mailer.send({to, ...composeEmail(content)});
 
+// 530 and 5.7.x are about authentication or relaying, which an operator can correct.
+const isAddressRefused = ({command, responseCode, response}) =>
+  command === 'RCPT TO' &&
+  responseCode >= 500 &&
+  !/^530|^5\d\d[ -]5\.7\./.test(response);
+
+/** For jobs: throws only if a retry could succeed. Returns whether the email was sent. */
+export async function sendFromJob(services, email) {
+  try {
+    await sendEmail(services, email);
+    return true;
+  } catch (err) {
+    if (!isAddressRefused(err)) throw err;
+    services.log.warn({err}, 'The mail server refused an address');
+    return false;
+  }
+}
+
 /** For an email that someone is waiting for: they are told if it can't go. */
 export async function sendNow(services, to, content) {
   try {

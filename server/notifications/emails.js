@@ -9,7 +9,7 @@ import {
 } from '../../domain/messages/notifications.js';
 import {prepared} from '../database/prepared.js';
 import {inTransaction} from '../database/transaction.js';
-import {sendEmail} from '../mail/send.js';
+import {sendFromJob} from '../mail/send.js';
 import {factsOf} from './facts.js';
 
 const AT_ONCE = 3;
@@ -48,9 +48,6 @@ function emailAbout(notifications, {publicUrl}) {
   };
 }
 
-const isAddressRefused = ({command, responseCode}) =>
-  command === 'RCPT TO' && responseCode >= 500;
-
 async function emailUser(outer, user) {
   const now = outer.clock.now();
   const settings = withDefaults(user.settings);
@@ -63,18 +60,10 @@ async function emailUser(outer, user) {
         wants(settings, 'email', each.kind),
     );
     if (unread.length === 0) return;
-    try {
-      await sendEmail(services, {
-        to: user.email,
-        content: emailAbout(unread, services.settings),
-      });
-    } catch (err) {
-      if (!isAddressRefused(err)) throw err;
-      services.log.warn(
-        {err, userId: user.id},
-        'The mail server refused an address',
-      );
-    }
+    await sendFromJob(services, {
+      to: user.email,
+      content: emailAbout(unread, services.settings),
+    });
   });
 }
 
