@@ -11,15 +11,12 @@ const version = {
 };
 
 export const planAnswer = z.object({
-  client: z
-    .object({
-      id: z.string(),
-      name: z.string(),
-      tz: z.string(),
-      status: z.string(),
-    })
-    .nullable()
-    .describe('Null for an account that was detached from its record'),
+  client: z.object({
+    id: z.string(),
+    name: z.string(),
+    tz: z.string(),
+    status: z.string(),
+  }),
   since: z.string().describe('The schedule is complete from this date on'),
   publications: z
     .array(

@@ -3,6 +3,7 @@ import {addDays, addTime, dateIn, DAY} from '../../domain/dates.js';
 import {CORRECTION_DAYS} from '../../domain/logs/corrections.js';
 import {packVersion, versionsToHold} from '../../domain/today/versions.js';
 import {prepared} from '../database/prepared.js';
+import {forbidden} from '../errors.js';
 import {LOG_COLUMNS} from '../logs/queries.js';
 import {
   allBreaks,
@@ -12,15 +13,6 @@ import {
 
 // The schedule covers the current programme, and at least this many past days.
 const DAYS_BACK = 34;
-
-const NO_RECORD = {
-  client: null,
-  publications: [],
-  breaks: [],
-  logs: [],
-  careTeam: [],
-  soreReport: null,
-};
 
 const findSchedule = prepared(`
   select json_build_object('id', c.id, 'name', c.name, 'tz', c.tz, 'status', c.status) as client,
@@ -69,10 +61,11 @@ export async function readPlan({db, clock}, {id, tz}, otherDate) {
   const now = clock.now();
   const today = dateIn(now, tz);
   const since = addDays(today, -DAYS_BACK);
-  const [[schedule = {...NO_RECORD, since}], recentLogs] = await Promise.all([
+  const [[schedule], recentLogs] = await Promise.all([
     findSchedule(db, id, since),
     findRecentLogs(db, id, addTime(now, -CORRECTION_DAYS * DAY)),
   ]);
+  if (!schedule) throw forbidden();
   const held = versionsToHold(schedule.publications, today, otherDate);
   const versions = await findVersions(
     db,
