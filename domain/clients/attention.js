@@ -6,7 +6,7 @@
 //   lastLogs       the last three, newest first: {completedAt, pain}
 //   openFlag       the newest unopened pain flag: {logId, pain, at, …}
 //   soreReport     the newest "Too sore today": {pain, comment, at}
-//   publishedAt    when the last publication was made
+//   publishedAt    when the last publication was made; a scheduled one has its own `scheduledAt`
 //   hasNextPhase   whether a programme waits for its start date
 //   awaitingReplySince, lastClientMessageAt, lastProMessageAt
 //   lastCheckInAt, previousCheckInAt   the last two check-ins that rules sent
@@ -41,11 +41,12 @@ function tooSore({soreReport, lastProMessageAt}) {
   return {occasion: soreReport.at, ...soreReport};
 }
 
-function painRising({lastLogs, publishedAt}) {
+function painRising({lastLogs, publications, publishedAt}) {
   if (lastLogs.length < TREND_LOGS) return null;
   const [{pain, completedAt}] = lastLogs;
   const painBefore = lastLogs.at(-1).pain;
-  if (pain - painBefore < PAIN_RISE || isAfter(publishedAt, completedAt))
+  const adjustedAt = publications.at(-1)?.scheduledAt ?? publishedAt;
+  if (pain - painBefore < PAIN_RISE || isAfter(adjustedAt, completedAt))
     return null;
   return {occasion: completedAt, pain, painBefore};
 }

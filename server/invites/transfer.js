@@ -83,6 +83,10 @@ export async function repostMessages(services, source, target) {
   const messages = await findMessages(services.db, source.id);
   await postMessages(
     services,
-    messages.map((message) => ({...message, clientId: target.id})),
+    messages.map((message) => ({
+      ...message,
+      clientId: target.id,
+      deferred: true,
+    })),
   );
 }

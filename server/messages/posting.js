@@ -13,11 +13,11 @@ const insertMessages = prepared(`
   with incoming as (
     select i.*,
       not automated and "senderId" is not distinct from c.user_id as by_client,
-      not automated and "senderId" is distinct from c.user_id as by_pro,
+      not automated and not deferred and "senderId" is distinct from c.user_id as by_pro,
       row_number() over (partition by "clientId" order by place desc) - 1 as followers
     from json_to_recordset($1) as i(
         place integer, id uuid, "clientId" uuid, "senderId" uuid, "clientMsgId" text,
-        text text, "imageUrl" text, "logId" text, automated boolean),
+        text text, "imageUrl" text, "logId" text, automated boolean, deferred boolean),
       lateral (select user_id from clients where id = i."clientId" limit 1) c
   ), advanced as (
     insert into threads as t
@@ -25,7 +25,7 @@ const insertMessages = prepared(`
     select "clientId", count(*),
       case when bool_or(by_client) then $2::timestamptz end,
       case when bool_or(by_pro) then $2::timestamptz end,
-      case when max(place) filter (where by_client) = max(place) filter (where not automated)
+      case when max(place) filter (where by_client) = max(place) filter (where by_client or by_pro)
         then $2::timestamptz end
     from incoming group by "clientId" order by "clientId"
     on conflict (client_id) do update set
@@ -51,9 +51,10 @@ const insertMessages = prepared(`
   from (select * from numbered order by place) numbered`);
 
 /**
- * Posts each `{clientId, senderId, text, automated?, id?, imageUrl?, logId?,
- * clientMsgId?}` with its live event and its notifications, in three statements
- * however many there are. Returns each one's `{id, threadId, seq, clientId}`.
+ * Posts each `{clientId, senderId, text, automated?, deferred?, id?, imageUrl?,
+ * logId?, clientMsgId?}` with its live event and its notifications, in three
+ * statements however many there are. A `deferred` message was written earlier, so
+ * it doesn't count as a reply. Returns each one's `{id, threadId, seq, clientId}`.
  */
 export async function postMessages(outer, messages) {
   if (messages.length === 0) return [];
@@ -62,6 +63,7 @@ export async function postMessages(outer, messages) {
     place,
     id: message.id ?? randomUUID(),
     automated: message.automated ?? false,
+    deferred: message.deferred ?? false,
   }));
   return inTransaction(outer, async (services) => {
     const {db, clock} = services;

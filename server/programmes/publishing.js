@@ -28,11 +28,12 @@ const insertPublication = prepared(`
 export const setScheduled = ({db}, id, scheduled) =>
   db.updateTable('programmes').set({scheduled}).where('id', '=', id).execute();
 
+/** `scheduledAt` is when `proId` scheduled the publication, if the job is making it. */
 export async function publishNow(
   services,
   client,
   programme,
-  {proId, message},
+  {proId, message, scheduledAt},
 ) {
   const {db, clock} = services;
   const {id, version} = programme;
@@ -40,7 +41,10 @@ export async function publishNow(
   const [{lastPublishedOn}] = await archiveOthers(db, client.id, id);
   // A client who moves west can't put a publication before the one it replaces.
   const publishedOn = latestOf(dateIn(now, client.tz), lastPublishedOn);
-  const outline = JSON.stringify(outlineOf(programme, publishedOn));
+  const outline = JSON.stringify({
+    ...outlineOf(programme, publishedOn),
+    scheduledAt,
+  });
   await insertPublication(
     db,
     client.id,
@@ -54,8 +58,12 @@ export async function publishNow(
   );
   const clientId = client.id;
   await notify(services, [{kind: 'programme', clientId}]);
-  if (message)
-    await postMessages(services, [{clientId, senderId: proId, text: message}]);
+  if (message) {
+    const deferred = scheduledAt !== undefined;
+    await postMessages(services, [
+      {clientId, senderId: proId, text: message, deferred},
+    ]);
+  }
   return {
     ...programme,
     status: 'published',
@@ -75,15 +83,16 @@ export async function publishOrSchedule(
   services,
   client,
   programme,
-  {onStart, ...from},
+  {onStart, proId, message},
 ) {
   const {id, version, startDate, status, publishedVersion} = programme;
   requirePublishable(programme);
   if (status === 'published' && publishedVersion === version) return programme;
-  if (!onStart || startDate <= dateIn(services.clock.now(), client.tz)) {
-    return publishNow(services, client, programme, from);
+  const now = services.clock.now();
+  if (!onStart || startDate <= dateIn(now, client.tz)) {
+    return publishNow(services, client, programme, {proId, message});
   }
-  const scheduled = {version, startDate, ...from};
+  const scheduled = {version, startDate, proId, message, scheduledAt: now};
   await setScheduled(services, id, scheduled);
   return {...programme, scheduled};
 }

@@ -79,6 +79,43 @@ test('a reply clears “too sore” and a message that has waited a day', async 
   assert.deepEqual(await reasons(), []);
 });
 
+const scheduleNextPhase = (pro, client) =>
+  addProgramme(pro, client, {
+    startDate: '2027-03-04',
+    publish: 'onStart',
+    message: 'Your next phase starts today.',
+  });
+
+async function publishNextPhase() {
+  server.clock.moveTo('2027-03-04T00:00:00Z');
+  await server.runJobs();
+}
+
+test('a scheduled programme’s message is not a reply to what the client wrote since', async () => {
+  const {pro, client, reasons} = await inCare();
+  await scheduleNextPhase(pro, client);
+  await client.post('/sore-reports', {
+    id: randomUUID(),
+    clientId: client.clientId,
+    pain: 6,
+    reportedAt: START,
+  });
+  await publishNextPhase();
+  assert.deepEqual(await reasons(), ['too_sore', 'unanswered']);
+});
+
+test('a scheduled publication does not clear pain that rose since it was scheduled', async () => {
+  const {pro, client, reasons} = await inCare();
+  const programme = await addProgramme(pro, client, {weekdays: [1, 2, 3]});
+  await scheduleNextPhase(pro, client);
+  server.clock.moveTo('2027-03-03T09:00:00Z');
+  await client.post('/logs', logOf(programme, MONDAY, {pain: 1}));
+  await client.post('/logs', logOf(programme, '2027-03-02', {pain: 3}));
+  await client.post('/logs', logOf(programme, '2027-03-03', {pain: 5}));
+  await publishNextPhase();
+  assert.deepEqual(await reasons(), ['pain_rising']);
+});
+
 test('a dismissal can be taken back, and a next phase answers an ending programme', async () => {
   const {pro, client, listed, reasons, record} = await inCare();
   const [reason] = (await listed()).attention;
