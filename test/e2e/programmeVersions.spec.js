@@ -85,7 +85,7 @@ test('the client gets the review’s change list and message', async ({
   await selectMenuItem(editor, 'Options for Glute bridge', 'Remove');
   await getButton(editor, 'Publish').click();
   await expectChangeList(editor);
-  await getField(editor, 'Message').fill(message);
+  await getField(editor, 'Message to Sam (optional)').fill(message);
   await confirmPublishing(editor, 2);
 
   const today = await open(client);

@@ -10,6 +10,7 @@ import {
   Notice,
   Screen,
   SwitchRow,
+  TextField,
 } from '../../../components/index.js';
 import ProgrammeConflict from '../../../components/ProgrammeConflict/index.js';
 import {useDraft, useFormat, useToast} from '../../../hooks/index.js';
@@ -17,7 +18,6 @@ import {messageKeyOf} from '../../../hooks/programmeWork/unsavedWork.js';
 import {useSaveWork} from '../../../hooks/programmeWork/useSaveWork.js';
 import Changes from './Changes.js';
 import Effect from './Effect.js';
-import MessageCard from './MessageCard.js';
 
 export default function Review({work, onClose}) {
   const {t} = useTranslation();
@@ -29,7 +29,6 @@ export default function Review({work, onClose}) {
   const [message = '', setMessage, clearMessage] = useDraft(
     messageKeyOf(work.key),
   );
-  const [tells, setTells] = useState(true);
   const [failure, setFailure] = useState(null);
   const isLive = client.liveProgrammeId === id;
   const replaces = Boolean(client.liveProgrammeId) && !isLive;
@@ -61,7 +60,7 @@ export default function Review({work, onClose}) {
     setFailure(null);
     const options = {
       publish: waits ? 'onStart' : true,
-      message: tells ? message : '',
+      message,
     };
     return save({...options, onSaved}).catch((error) => {
       if (!error.fields) throw error;
@@ -114,18 +113,19 @@ export default function Review({work, onClose}) {
           <Effect work={work} waits={waits} replaces={replaces} />
           {/* A first publication lists every exercise, which would push Effect off screen. */}
           {!isLive && changeList}
-          <MessageCard
-            label={t(
-              `programmes.review.${work.published ? 'tell' : 'tellFirst'}`,
-              values,
-            )}
-            hint={isLive ? t('programmes.review.tellHint', values) : undefined}
-            on={tells}
-            onSwitch={setTells}
-            value={message}
-            onChange={(text) => setMessage(text || undefined)}
-            error={messageProblem}
-          />
+          <Card>
+            <TextField
+              label={t('programmes.review.message', values)}
+              hint={t(
+                `programmes.review.${isLive ? 'changeHint' : 'firstHint'}`,
+                values,
+              )}
+              lines={3}
+              value={message}
+              onChange={(text) => setMessage(text || undefined)}
+              error={messageProblem}
+            />
+          </Card>
         </>
       ) : (
         <EmptyState
