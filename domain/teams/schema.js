@@ -20,5 +20,16 @@ export const handOverSchema = z.object({
     .boolean()
     .default(false)
     .describe('Copy the caller’s rules that reach these clients'),
+  shareNotes: z
+    .boolean()
+    .default(false)
+    .describe(
+      'Share the caller’s private notes on these clients with the team',
+    ),
   stayOnCareTeam: z.boolean().default(false),
+});
+
+export const takeBackSchema = z.object({
+  clientIds: handOverSchema.shape.clientIds,
+  fromProId: recordId,
 });

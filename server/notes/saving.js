@@ -57,3 +57,13 @@ export const shareNote = (outer, pro, clientId, noteId) =>
       .execute();
     return {...note, teamId: pro.teamId};
   });
+
+/** Like shareNote, for every private note of `pro` on `clientIds`, which the caller has locked. */
+export const sharePrivateNotes = ({db}, pro, clientIds) =>
+  db
+    .updateTable('notes')
+    .set({teamId: pro.teamId})
+    .where('authorId', '=', pro.id)
+    .where('clientId', 'in', clientIds)
+    .where('teamId', 'is', null)
+    .execute();

@@ -17,6 +17,9 @@ const teamResponse = z.object({
   invites: z.array(
     z.object({id: z.string(), email: z.string(), expiresAt: z.string()}),
   ),
+  privateNoteClientIds: z
+    .array(z.string())
+    .describe('Clients on whom the caller has notes that no team can read'),
 });
 
 export const teamOverviewResponse = z.object({

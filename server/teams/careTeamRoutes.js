@@ -1,9 +1,9 @@
 import {recordId, z} from '../../domain/fields.js';
-import {handOverSchema} from '../../domain/teams/schema.js';
+import {handOverSchema, takeBackSchema} from '../../domain/teams/schema.js';
 import {byId, noContent} from '../answers.js';
 import {anyPro, careTeam, clientAt} from '../policies.js';
 import {addToCareTeam, removeFromCareTeam} from './careTeams.js';
-import {handOverClients} from './handOver.js';
+import {handOverClients, takeBackClients} from './handOver.js';
 
 const tags = ['Teams'];
 const clientInPath = clientAt('params.id');
@@ -59,6 +59,23 @@ export default async function careTeamRoutes(app) {
     },
     async ({user, body}, reply) => {
       await handOverClients(services, user, body);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/take-backs',
+    {
+      config: {access: anyPro},
+      schema: {
+        tags,
+        summary: 'Remove a teammate from several of the caller’s care teams',
+        body: takeBackSchema,
+        response: noContent,
+      },
+    },
+    async ({user, body}, reply) => {
+      await takeBackClients(services, user, body);
       return reply.code(204).send();
     },
   );

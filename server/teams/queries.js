@@ -12,7 +12,9 @@ const findTeamOfPro = prepared(`
       from users u where u.team_id = t.id) as members,
     (select coalesce(json_agg(json_build_object(
         'id', id, 'email', email, 'expiresAt', iso(expires_at)) order by email), '[]')
-      from team_invites where team_id = t.id and expires_at > $2) as invites
+      from team_invites where team_id = t.id and expires_at > $2) as invites,
+    array(select distinct client_id from care_team join notes using (client_id)
+      where pro_id = $1 and author_id = $1 and team_id is null) as private_note_client_ids
   from teams t where t.id = (select team_id from users where id = $1)`);
 
 const findInvitesToEmail = prepared(`

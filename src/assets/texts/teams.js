@@ -141,6 +141,19 @@ export default {
       'Your teammate gets the rule that applies, so its messages carry on.',
     copyRulesHint_other:
       'Your teammate gets the {{count}} rules that apply, so their messages carry on.',
+    shareNotes: 'Share my earlier notes',
+    shareNotesHint:
+      'Otherwise your teammate can’t read the notes that you wrote before joining the team.',
     done: '{{clients}} handed over to {{name}}',
+  },
+  takeBack: {
+    title: 'Take clients back',
+    from: 'From {{name}}',
+    effect: '{{name}} loses access to those you choose.',
+    action_zero: 'Take back',
+    action_one: 'Take back 1 client',
+    action_other: 'Take back {{count}} clients',
+    done_one: '1 client taken back from {{name}}',
+    done_other: '{{count}} clients taken back from {{name}}',
   },
 };

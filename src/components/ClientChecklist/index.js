@@ -14,8 +14,14 @@ import {
   SearchField,
 } from '../index.js';
 
-/** Chooses among the user's current clients, in a Sheet or Screen that doesn't scroll. `value` is their ids. */
-export default function ClientChecklist({value, onChange}) {
+const isNotArchived = ({status}) => status !== 'archived';
+
+/** Chooses among the clients that pass `isSelectable`, in a Sheet or Screen that doesn't scroll. `value` is their ids. */
+export default function ClientChecklist({
+  value,
+  onChange,
+  isSelectable = isNotArchived,
+}) {
   const {t} = useTranslation();
   const clients = useListClientsQuery();
   const [search, setSearch] = useState('');
@@ -30,8 +36,8 @@ export default function ClientChecklist({value, onChange}) {
 
   function renderList(all) {
     const shown = all.filter(
-      ({id, name, status}) =>
-        (status !== 'archived' || chosen.has(id)) && matches(name),
+      (client) =>
+        (isSelectable(client) || chosen.has(client.id)) && matches(client.name),
     );
     return (
       <FlatList

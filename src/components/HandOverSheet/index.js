@@ -33,13 +33,22 @@ function CopyRulesSwitch({form, rules, clients}) {
 }
 
 /** Hands `clients` over to a member of `team`. `onDone` receives the submitted options. */
-export default function HandOverSheet({team, clients, onClose, onDone}) {
+export default function HandOverSheet({
+  team,
+  clients,
+  staysByDefault = false,
+  onClose,
+  onDone,
+}) {
   const {t} = useTranslation();
   const toast = useToast();
   const user = useUser();
   const rulesQuery = useListRulesQuery();
   const [handOver] = useHandOverMutation();
   const teammates = team.members.filter(({id}) => id !== user.id);
+  const hasPrivateNotes = clients.some(({id}) =>
+    team.privateNoteClientIds.includes(id),
+  );
   const clientsText = t('teams.handOver.clients', {
     count: clients.length,
     name: clients[0].name,
@@ -51,7 +60,8 @@ export default function HandOverSheet({team, clients, onClose, onDone}) {
       clientIds: clients.map(({id}) => id),
       toProId: teammates.length === 1 ? teammates[0].id : '',
       copyRules: true,
-      stayOnCareTeam: false,
+      shareNotes: false,
+      stayOnCareTeam: staysByDefault,
     },
     async onSubmit(options) {
       await handOver(options).unwrap();
@@ -97,6 +107,14 @@ export default function HandOverSheet({team, clients, onClose, onDone}) {
           <CopyRulesSwitch form={form} rules={items} clients={clients} />
         )}
       </QueryState>
+      {hasPrivateNotes && (
+        <SwitchRow
+          form={form}
+          name="shareNotes"
+          label={t('teams.handOver.shareNotes')}
+          hint={t('teams.handOver.shareNotesHint')}
+        />
+      )}
       <FormError form={form} />
     </Sheet>
   );

@@ -76,6 +76,11 @@ const teamsApi = api.injectEndpoints({
       invalidatesTags: (_result, _error, {clientId}) =>
         getCareTeamTags([clientId]),
     }),
+    takeBack: build.mutation({
+      query: (body) => ({url: '/take-backs', method: 'POST', body}),
+      invalidatesTags: (_result, _error, {clientIds}) =>
+        getCareTeamTags(clientIds),
+    }),
     handOver: build.mutation({
       query: (body) => ({url: '/hand-overs', method: 'POST', body}),
       invalidatesTags: (_result, _error, {clientIds}) =>
@@ -99,4 +104,5 @@ export const {
   useAddToCareTeamMutation,
   useRemoveFromCareTeamMutation,
   useHandOverMutation,
+  useTakeBackMutation,
 } = teamsApi;

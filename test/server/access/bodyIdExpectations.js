@@ -127,6 +127,16 @@ export const BODY_ID_EXPECTATIONS = {
       clientId: client.clientId,
     }),
   },
+  'POST /take-backs': {
+    request: ({client, teammate}) => [
+      '/take-backs',
+      {clientIds: [client.clientId], fromProId: teammate.id},
+    ],
+    foreignIds: (records) => ({
+      ...foreignClientIds(records),
+      fromProId: records.otherTeamOwner.id,
+    }),
+  },
   'POST /templates': {
     request: ({programme}) => ['/templates', programme],
     foreignIds: foreignItem,

@@ -119,6 +119,7 @@ export const ROUTE_EXPECTATIONS = {
   'PATCH /rules/{id}': FORBIDDEN,
   'DELETE /rules/{id}': FORBIDDEN,
   'POST /sore-reports': FORBIDDEN,
+  'POST /take-backs': FORBIDDEN,
   'GET /team': OWN_DATA_PRO,
   'POST /team': OWN_DATA_PRO,
   'PATCH /team': FORBIDDEN,

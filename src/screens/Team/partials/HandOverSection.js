@@ -1,4 +1,4 @@
-import {mdiAccountSwitchOutline} from '@mdi/js';
+import {mdiAccountArrowLeftOutline, mdiAccountSwitchOutline} from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ClientChecklist from '../../../components/ClientChecklist/index.js';
@@ -10,7 +10,9 @@ import {
   ListRow,
   Sheet,
 } from '../../../components/index.js';
+import {useUser} from '../../../hooks/index.js';
 import {useListClientsQuery} from '../../../store/clients/api.js';
+import TakeBackSheet from './TakeBackSheet.js';
 
 /** Two steps: selecting the clients, then the hand-over form. */
 function HandOverSteps({team, onClose}) {
@@ -25,6 +27,7 @@ function HandOverSteps({team, onClose}) {
       <HandOverSheet
         team={team}
         clients={confirmedClients}
+        staysByDefault
         onClose={() => setConfirmedClients(null)}
         onDone={onClose}
       />
@@ -51,6 +54,12 @@ function HandOverSteps({team, onClose}) {
 export default function HandOverSection({team}) {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
+  const [takeBackTeammate, setTakeBackTeammate] = useState(null);
+  const user = useUser();
+  const sharingTeammates = team.members.filter(
+    ({id, sharedClientCount}) => id !== user.id && sharedClientCount > 0,
+  );
+
   return (
     <>
       <Card list>
@@ -60,7 +69,22 @@ export default function HandOverSection({team}) {
           subtitle={t('teams.handOver.manyHint')}
           onPress={() => setOpen(true)}
         />
+        {sharingTeammates.map((teammate) => (
+          <ListRow
+            key={teammate.id}
+            left={<IconTile icon={mdiAccountArrowLeftOutline} size={44} />}
+            title={t('teams.takeBack.title')}
+            subtitle={t('teams.takeBack.from', {name: teammate.name})}
+            onPress={() => setTakeBackTeammate(teammate)}
+          />
+        ))}
       </Card>
+      {takeBackTeammate && (
+        <TakeBackSheet
+          teammate={takeBackTeammate}
+          onClose={() => setTakeBackTeammate(null)}
+        />
+      )}
       {isOpen && <HandOverSteps team={team} onClose={() => setOpen(false)} />}
     </>
   );
