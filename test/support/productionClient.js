@@ -70,11 +70,11 @@ export async function openProductionClient(site, origin) {
     stranger: callerOf(app),
     addPro: () =>
       addPro(app, {name: 'Maya Chen', email: uniqueEmail('pro'), tz: 'UTC'}),
-    addClient: (pro) =>
+    addClient: (pro, tz = 'UTC') =>
       addClient(app, pro, {
         name: 'Sam Rivera',
         email: uniqueEmail('client'),
-        tz: 'UTC',
+        tz,
       }),
     close: services.close,
   };

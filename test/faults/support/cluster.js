@@ -31,8 +31,10 @@ function getProxiedDatabaseUrl(databaseUrl, proxy, applicationName) {
   return `postgres://127.0.0.1:${proxy.port}/${database}?${query}`;
 }
 
-export async function startCluster() {
+/** Calls `addCleanup` with the function that closes each resource, as it opens them. */
+export async function startCluster(addCleanup) {
   const site = await deploy();
+  addCleanup(site.remove);
   const servers = [];
   const mediaDirectory = await createMediaDirectory(site.env.MEDIA_DIR);
   const pushService = await startPushService();
@@ -45,11 +47,15 @@ export async function startCluster() {
     smtp: await startProxyTo(site.inbox),
     push: await startProxyTo(pushService),
   };
+  for (const resource of [pushService, loadBalancer, ...Object.values(proxies)])
+    addCleanup(resource.close);
+
   // For setup and assertions, so it bypasses the proxies.
   const api = await openProductionClient(
     site,
     `http://127.0.0.1:${loadBalancer.port}`,
   );
+  addCleanup(api.close);
 
   async function addServer(name) {
     const env = {
@@ -66,8 +72,11 @@ export async function startCluster() {
       PUSH_GATEWAY: path.join(import.meta.dirname, 'pushGateway.js'),
       PUSH_SERVICE_URL: `http://127.0.0.1:${proxies.push.port}`,
     };
-    servers.push({name, ...(await startServerProcess(site, env))});
+    const server = await startServerProcess(site, env);
+    addCleanup(server.kill);
+    servers.push({name, ...server});
   }
+  await Promise.all(SERVER_NAMES.map(addServer));
 
   return {
     api,
@@ -75,14 +84,8 @@ export async function startCluster() {
     proxies,
     deviceUrl: `http://127.0.0.1:${proxies.network.port}`,
     mediaDirectory,
+    countPendingRequests: loadBalancer.countPendingRequests,
     pushes: pushService.pushes,
-    startServers: () => Promise.all(SERVER_NAMES.map(addServer)),
     queryRows: async (sql, values) => (await api.pool.query(sql, values)).rows,
-    async close() {
-      await Promise.all(servers.map((server) => server.kill()));
-      const resources = [...Object.values(proxies), loadBalancer, pushService];
-      for (const resource of [...resources, api]) await resource.close();
-      await site.remove();
-    },
   };
 }

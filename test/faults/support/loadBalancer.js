@@ -7,6 +7,7 @@ import http from 'node:http';
  */
 export async function startLoadBalancer(getPorts) {
   let requestCount = 0;
+  let pendingCount = 0;
 
   function createUpstreamRequest({method, url, headers}) {
     const ports = getPorts();
@@ -20,6 +21,8 @@ export async function startLoadBalancer(getPorts) {
   }
 
   function forwardRequest(request, response) {
+    pendingCount += 1;
+    response.on('close', () => (pendingCount -= 1));
     const upstream = createUpstreamRequest(request);
     upstream.on('response', (upstreamResponse) => {
       response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
@@ -60,6 +63,7 @@ export async function startLoadBalancer(getPorts) {
 
   return {
     port: server.address().port,
+    countPendingRequests: () => pendingCount,
     close() {
       server.close();
       server.closeAllConnections();

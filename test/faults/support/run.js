@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {setTimeout} from 'node:timers/promises';
+import countBy from 'lodash/countBy.js';
 import {SEED} from '../../support/property.js';
 import {waitUntil} from '../../support/waitUntil.js';
 import * as assertions from './assertions.js';
@@ -9,6 +10,8 @@ import {createSchedule} from './schedule.js';
 import {createWorkload} from './workload.js';
 
 const ITEM_INTERVAL_MS = 10;
+// On a slow machine, a fixed rate would overload the servers between faults too.
+const MAX_PENDING_REQUESTS = 50;
 
 const FINAL_CHECKS = {
   'every item exists exactly once': assertions.assertNoItemLost,
@@ -21,9 +24,13 @@ const FINAL_CHECKS = {
   'both servers are healthy': assertions.assertServersHealthy,
 };
 
-async function submitItems(workload, items) {
+async function submitItems(cluster, workload, items) {
   for (const item of items) {
     await setTimeout(ITEM_INTERVAL_MS);
+    await waitUntil(
+      'the servers have capacity',
+      () => cluster.countPendingRequests() < MAX_PENDING_REQUESTS,
+    );
     await workload.submitItem(item);
   }
 }
@@ -33,11 +40,11 @@ async function runStep(cluster, workload, {fault, items}) {
   const faultIndex = Math.floor(items.length / 3);
   let unconfirmedItems;
   async function sendItems() {
-    await submitItems(workload, items.slice(faultIndex));
+    await submitItems(cluster, workload, items.slice(faultIndex));
     unconfirmedItems = await assertions.assertNoItemLost(cluster, workload);
   }
 
-  await submitItems(workload, items.slice(0, faultIndex));
+  await submitItems(cluster, workload, items.slice(0, faultIndex));
   const counts = await fault({cluster, workload, sendItems});
   for (const [name, count] of Object.entries(counts))
     assert.ok(count > 0, `${fault.name} had no effect: ${name} is ${count}.`);
@@ -58,20 +65,27 @@ async function waitForRecovery(cluster, workload, {skipsDelays}) {
   });
 }
 
+function printErrorCounts({servers}, {history}) {
+  const errors = servers.flatMap((server) => server.errors);
+  console.log('Errors that the servers logged:', countBy(errors));
+  console.log('Sends that failed:', countBy(history.errorCodes));
+}
+
 /**
  * Runs every fault `roundCount` times within the test `t`. With `skipsDelays`,
  * recovery doesn't wait for locks to expire or for retry timers.
  */
 export async function runFaults(t, options) {
-  const cluster = await startCluster();
-  const workload = createWorkload(cluster);
-  const stopTicks = startTicks(cluster, options.tickIntervalMs);
+  const cleanups = [];
+  const addCleanup = (cleanup) => cleanups.unshift(cleanup);
   t.after(async () => {
-    stopTicks();
-    await workload.close();
-    await cluster.close();
+    for (const cleanup of cleanups) await cleanup();
   });
-  await cluster.startServers();
+  const cluster = await startCluster(addCleanup);
+  addCleanup(startTicks(cluster, options.tickIntervalMs));
+  const workload = createWorkload(cluster);
+  addCleanup(workload.close);
+  addCleanup(() => printErrorCounts(cluster, workload));
   await workload.startDevices(options);
 
   console.log(`SEED=${SEED}`);

@@ -1,26 +1,32 @@
 import {createInterface} from 'node:readline';
 
-const PINO_FATAL = '"level":60';
+const ERROR_LINE = /^{"level":[56]0,.*}$/;
 
 /** A production server that can be killed and restarted. Any other exit fails the test. */
 export async function startServerProcess(site, env) {
+  const errors = [];
   let current;
 
   async function start() {
     current = await site.start(env);
     const {child} = current;
-    let fatalLine = '';
     createInterface(child.stdout).on('line', (line) => {
-      if (line.includes(PINO_FATAL)) fatalLine = line;
+      if (!ERROR_LINE.test(line)) return;
+      const {msg, err} = JSON.parse(line);
+      errors.push(err?.message ?? msg);
     });
     child.on('close', (exitCode) => {
       if (child.killed) return;
-      throw new Error(`A server exited with code ${exitCode}: ${fatalLine}`);
+      throw new Error(
+        `A server exited with code ${exitCode}: ${errors.at(-1)}`,
+      );
     });
   }
 
   await start();
   return {
+    /** The message of each error that it has logged. */
+    errors,
     getPort: () => current.port,
     kill: () => current.stop('SIGKILL'),
     terminate: () => current.stop('SIGTERM'),

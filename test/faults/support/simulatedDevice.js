@@ -9,13 +9,13 @@ import {createConnectedDevice} from '../../app/support/connectedDevice.js';
 /** Wraps an outbox kind, so that `history` records the result of each send. */
 const recordSends = (kind, history) => ({
   ...kind,
-  async send(item, context) {
+  async send(item, ...args) {
     try {
-      const response = await kind.send(item, context);
+      const response = await kind.send(item, ...args);
       history.confirmedIds.add(item.id);
       return response;
     } catch (error) {
-      history.errorCodes.push(error.code);
+      history.errorCodes.push(error.code ?? error.message);
       throw error;
     }
   },

@@ -13,12 +13,18 @@ import {startSimulatedDevice} from './simulatedDevice.js';
 const PROGRAMME_AGE_DAYS = 200;
 const LOGGED_DAY_COUNT = 100;
 
+/** A zone where it is now about noon, so that no result depends on the hour of the run. */
+function getMiddayTimeZone() {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 async function createCaseload(api, clientCount) {
   const pro = await api.addPro();
   const today = dateIn(new Date().toISOString(), 'UTC');
   return Promise.all(
     times(clientCount, async () => {
-      const client = await api.addClient(pro);
+      const client = await api.addClient(pro, getMiddayTimeZone());
       const programme = await addProgramme(pro, client, {
         startDate: addDays(today, -PROGRAMME_AGE_DAYS),
         weeks: 52,
