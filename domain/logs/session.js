@@ -1,6 +1,6 @@
 // A workout while it is being entered. It is plain JSON, so a device can store it.
 //
-//   about     the log's id and its prescription, which no later version changes
+//   about     the prescription, which no later version changes, or the log to correct
 //   position  the exercise on screen; one past the last is the closing questions
 //   cameFrom  the position before this one
 //   rounds    for each target: {sets: [{reps, seconds, metres, loadKg, done}], reason}

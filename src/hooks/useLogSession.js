@@ -12,9 +12,8 @@ import {useToast} from './useOverlays.js';
 import {useServices} from './useServices.js';
 import {useUser} from './useSession.js';
 
-// The id is made at the start, so that finishing twice can't make two logs.
 export const newSession = ({client}, prescription) =>
-  startSession({...prescription, id: uuid.v4(), clientId: client.id, client});
+  startSession({...prescription, clientId: client.id, client});
 
 /**
  * A session from domain/logs/session.js, stored from its first change on.
@@ -29,6 +28,9 @@ export function useLogSession(key, start) {
   const [draft, setDraft, clearDraft] = useDraft(key);
   const [unstored, setUnstored] = useState(() => draft ?? start());
   const session = draft ?? unstored;
+  // Not part of the draft: two tabs can finish one draft with different
+  // results, and the server ignores a second log with the same id.
+  const [newLogId] = useState(() => uuid.v4());
 
   const update = useCallback(
     (change, ...args) =>
@@ -42,10 +44,10 @@ export function useLogSession(key, start) {
     clearDraft();
   }
 
-  async function send(kind, fields) {
+  async function enqueueOutcome(kind, lane, fields) {
     const payload = {...fields, ...outcomeOf(session)};
     // A lane for each log keeps its corrections behind it, and other logs apart.
-    await outbox.add({id: payload.id, kind, lane: session.about.id, payload});
+    await outbox.add({id: payload.id, kind, lane, payload});
     discard();
   }
 
@@ -64,16 +66,17 @@ export function useLogSession(key, start) {
         : toast.error({message: t('logs.sets.invalid')}),
 
     saveLog: (feedback) =>
-      send('log', {
+      enqueueOutcome('log', newLogId, {
         ...session.about,
         ...feedback,
+        id: newLogId,
         completedAt: clock.now(),
         inClinic,
         loggedByName: inClinic ? user.name : null,
       }),
 
     saveCorrection: (feedback) =>
-      send('correction', {
+      enqueueOutcome('correction', logId, {
         ...feedback,
         id: uuid.v4(),
         logId,

@@ -8,6 +8,7 @@ import {
   getField,
   getHeading,
   getSetCheckbox,
+  listLogs,
   startWorkout,
   waitForLog,
 } from '../support/workoutSteps.js';
@@ -69,4 +70,24 @@ test('a version published in mid-workout does not change the workout in progress
   const log = await waitForLog(client);
   expect(log).toMatchObject({programmeVersion: 1, partial: false});
   expect(log.entries).toHaveLength(3);
+});
+
+test('a workout finished in two tabs keeps the pain score from each', async ({
+  server,
+  open,
+}) => {
+  const {client} = await addClientWithProgramme(server);
+  const firstTab = await open(client, 'today');
+  await startWorkout(firstTab);
+  await getSetCheckbox(firstTab, 1).check();
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto(firstTab.url());
+  await expect(getSetCheckbox(secondTab, 1)).toBeChecked();
+
+  await finishWorkout(secondTab, {pain: 2});
+  await finishWorkout(firstTab, {pain: 9});
+
+  const listPainScores = async () =>
+    (await listLogs(client)).map(({pain}) => pain).sort();
+  await expect.poll(listPainScores).toEqual([2, 9]);
 });
