@@ -5,6 +5,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {themes} from './assets/styles/index.js';
 import texts from './assets/texts/index.js';
 import {ErrorBoundary} from './components/index.js';
+import {TapBlocker} from './components/overlays/DoubleTapGuard.js';
 import OverlayProvider, {
   OverlayHost,
 } from './components/overlays/OverlayProvider.js';
@@ -47,6 +48,7 @@ export default function App({device, welcomeExtra}) {
                 </NowProvider>
               </ErrorBoundary>
               <OverlayHost />
+              <TapBlocker />
             </device.Root>
           </OverlayProvider>
         </Look>

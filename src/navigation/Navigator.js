@@ -7,6 +7,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useColors} from '../assets/styles/index.js';
 import AccountOffers from '../components/AccountOffers/index.js';
+import {useDoubleTapGuard} from '../components/overlays/DoubleTapGuard.js';
 import {useDevice} from '../hooks/index.js';
 import {openTab} from './Frame.js';
 import PushLinks from './PushLinks.js';
@@ -39,6 +40,7 @@ export default function Navigator({user, bookmark}) {
   const {serverUrl} = useDevice();
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef();
+  const {blockLastTapPoint} = useDoubleTapGuard();
   const [siteMap] = useState(() =>
     createSiteMap(routes, user?.role ?? 'guest'),
   );
@@ -57,6 +59,11 @@ export default function Navigator({user, bookmark}) {
       return state;
     },
   };
+
+  function onStateChange(state) {
+    blockLastTapPoint();
+    bookmark.follow(siteMap, user, state);
+  }
 
   // A tab is out of the stack's sight, so navigate('Clients') arrives here.
   function onUnhandledAction({type, payload}) {
@@ -80,7 +87,7 @@ export default function Navigator({user, bookmark}) {
             : t('common.appName'),
       }}
       onReady={() => bookmark.follow(siteMap, user, navigation.getRootState())}
-      onStateChange={(state) => bookmark.follow(siteMap, user, state)}
+      onStateChange={onStateChange}
       onUnhandledAction={onUnhandledAction}
     >
       <RootStack siteMap={siteMap} />

@@ -1,8 +1,29 @@
+import {useLayoutEffect, useRef} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {makeStyles} from '../../assets/styles/index.js';
+import {useDoubleTapGuard} from '../overlays/DoubleTapGuard.js';
 
 // Browsers press only buttons with the space bar, and people expect these too.
 const PRESSED_BY_SPACE = ['checkbox', 'menuitem', 'radio', 'switch', 'tab'];
+
+/** Wraps `onPress`, so that a double tap can't reach whatever replaces this control. */
+function useGuardedPress(onPress) {
+  const {recordTap, blockLastTapPoint} = useDoubleTapGuard();
+  const wasPressedRef = useRef(false);
+
+  useLayoutEffect(
+    () => () => {
+      if (wasPressedRef.current) blockLastTapPoint();
+    },
+    [blockLastTapPoint],
+  );
+
+  return (event) => {
+    wasPressedRef.current = true;
+    recordTap(event);
+    onPress?.(event);
+  };
+}
 
 /** A Pressable that shows hover and press. It is a button unless given a role. */
 export default function Touchable({
@@ -10,15 +31,17 @@ export default function Touchable({
   label,
   style,
   shadeStyle,
+  onPress,
   children,
   ...props
 }) {
   const styles = useStyles();
+  const handlePress = useGuardedPress(onPress);
 
   function onKeyDown(event) {
     if (event.key !== ' ' || props.disabled) return;
     event.preventDefault();
-    props.onPress?.(event);
+    handlePress(event);
   }
 
   return (
@@ -27,6 +50,7 @@ export default function Touchable({
       aria-label={label}
       {...(PRESSED_BY_SPACE.includes(role) && {onKeyDown})}
       {...props}
+      onPress={handlePress}
       style={[style, props.disabled && styles.disabled]}
     >
       {({pressed, hovered}) => (

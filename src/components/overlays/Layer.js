@@ -1,9 +1,11 @@
 import {Modal, Pressable, StyleSheet} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useLayoutEffect} from 'react';
 import {makeStyles} from '../../assets/styles/index.js';
 import {useDevice} from '../../hooks/useDevice.js';
 import {GroundContext, PLAIN_GROUND} from '../common/ground.js';
+import {TapBlocker, useDoubleTapGuard} from './DoubleTapGuard.js';
+import {useCloseOnBack} from './useCloseOnBack.js';
 
 /** The whole window's safe area, whatever the screen beneath has taken of it. */
 export const WindowInsetsContext = createContext(null);
@@ -13,6 +15,10 @@ export default function Layer({label, onClose, dim, style, children}) {
   const styles = useStyles();
   const {KeyboardAvoider} = useDevice();
   const insets = useContext(WindowInsetsContext);
+  const {blockLastTapPoint} = useDoubleTapGuard();
+  useLayoutEffect(blockLastTapPoint, [blockLastTapPoint]);
+  useCloseOnBack(onClose);
+
   return (
     <Modal
       transparent
@@ -35,6 +41,7 @@ export default function Layer({label, onClose, dim, style, children}) {
         onPress={onClose}
         style={[StyleSheet.absoluteFill, styles.backdrop, dim && styles.dim]}
       />
+      <TapBlocker />
     </Modal>
   );
 }

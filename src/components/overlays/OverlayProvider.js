@@ -10,6 +10,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {OverlayContext} from '../../hooks/useOverlays.js';
+import {DoubleTapGuardProvider} from './DoubleTapGuard.js';
 import {WindowInsetsContext} from './Layer.js';
 import Question from './Question.js';
 import Toast from './Toast.js';
@@ -97,7 +98,7 @@ export default function OverlayProvider({children}) {
     <WindowInsetsContext value={insets}>
       <OverlayContext value={overlays}>
         <ShownContext value={{hosts, setHosts, note, setNote, question}}>
-          {children}
+          <DoubleTapGuardProvider>{children}</DoubleTapGuardProvider>
         </ShownContext>
       </OverlayContext>
     </WindowInsetsContext>

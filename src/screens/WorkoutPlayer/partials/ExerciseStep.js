@@ -17,7 +17,6 @@ import ExerciseGuide from './ExerciseGuide.js';
 import SkipSheet from './SkipSheet.js';
 import StepBar from './StepBar.js';
 import Timer from './Timer.js';
-import {useDoubleTapGuard} from './useDoubleTapGuard.js';
 
 export default function ExerciseStep({
   entry: {session, update, whenValid},
@@ -31,8 +30,6 @@ export default function ExerciseStep({
   const format = useFormat();
   const [skipping, setSkipping] = useState(false);
   const {about, position, rounds} = session;
-  // The second half of a double tap would mark this exercise done unseen.
-  const isTapGuarded = useDoubleTapGuard(position > 0);
   const allDone = rounds[position].sets.every(({done}) => done);
   const positionText = t('today.player.position', {
     number: position + 1,
@@ -69,7 +66,6 @@ export default function ExerciseStep({
           <Button
             title={t(allDone ? 'today.player.next' : 'today.player.allDone')}
             iconRight={mdiChevronRight}
-            disabled={isTapGuarded}
             onPress={whenValid(() => update(finishExercise))}
           />
         </>
