@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import {createCamera} from './camera/index.js';
 import {ChatInput} from './ChatInput.js';
+import {ChatList} from './ChatList.js';
 import {createCredentials} from './credentials.js';
 import {DateInput, TimeInput} from './DateTimeInputs.js';
 import {namePhone, readLocale} from './facts.js';
@@ -70,6 +71,7 @@ export function createPhoneDevice({
     KeyboardAvoider,
     FormScroll,
     ChatInput,
+    ChatList,
     DateInput,
     TimeInput,
     ...createMediaViews(server),

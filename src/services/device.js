@@ -59,6 +59,10 @@ import {createContext} from 'react';
  *   FormScroll                a ScrollView that keeps the focused field in sight
  *   ChatInput                 a multiline TextInput that resizes to its text; only a
  *                             desktop browser calls onSubmitEditing, on Enter
+ *   ChatList                  {items, renderItem, header, footer, autoscrollOffset,
+ *                             onOffsetChange, onOldestReached}; items have a `key` and
+ *                             come newest first, and the newest is drawn at the bottom,
+ *                             where the offset is 0. Its ref has scrollToNewest()
  *   DateInput                 {value, onChange, label, placeholder, min, max, clearable,
  *                             disabled, style}; 'YYYY-MM-DD' or null, or '' after invalid
  *                             keyboard input; style is a TextInput's

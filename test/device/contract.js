@@ -54,7 +54,7 @@ export const contract = [
         ].map((part) => Object.keys(part).sort().join(' ')),
     ],
     expected: [
-      'ChatInput DateInput FormScroll Image KeyboardAvoider Root TimeInput Video clock ' +
+      'ChatInput ChatList DateInput FormScroll Image KeyboardAvoider Root TimeInput Video clock ' +
         'copyText credentials enableTimerSignal files foreground keepAwake ' +
         'locale media name ' +
         'network openSocket passkeys permissions platform push reload serverUrl ' +

@@ -135,9 +135,9 @@ test('Case: three messages that arrive while the socket is down show in order, o
   for (const n of [1, 2, 3]) await say(pro, client, `Missed ${n}`);
   socket.mend();
   await expect(getMessageList(page).getByText(/^Missed/)).toHaveText([
-    'Missed 3',
-    'Missed 2',
     'Missed 1',
+    'Missed 2',
+    'Missed 3',
   ]);
 });
 

@@ -58,6 +58,17 @@ test('a message that arrives while scrolled back stays unread until it is shown'
   await expect.poll(getUnreadCount).toBe(0);
 });
 
+test('screen readers meet the messages oldest first', async ({
+  server,
+  open,
+}) => {
+  await postNumberedMessages(server, pro, client, 3);
+  const list = getMessageList(
+    await open(client, `messages/${client.threadId}`),
+  );
+  await expect(list).toContainText(/Today.*Note 1.*Note 2.*Note 3/);
+});
+
 test('Page Up scrolls towards older messages', async ({server, open}) => {
   await postNumberedMessages(server, pro, client, 14);
   const list = getMessageList(

@@ -1,4 +1,5 @@
 import {ChatInput} from './ChatInput.js';
+import {ChatList} from './ChatList.js';
 import {DateInput, TimeInput} from './DateTimeInputs.js';
 import {files} from './files.js';
 import {FormScroll, KeyboardAvoider, Root} from './layout.js';
@@ -57,6 +58,7 @@ export function createBrowserDevice({push = null} = {}) {
     KeyboardAvoider,
     FormScroll,
     ChatInput,
+    ChatList,
     DateInput,
     TimeInput,
     Image,

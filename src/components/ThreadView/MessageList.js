@@ -1,19 +1,36 @@
 import {mdiChevronDown} from '@mdi/js';
-import {useEffect, useRef} from 'react';
+import debounce from 'lodash/debounce.js';
+import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {View} from 'react-native';
 import {makeStyles} from '../../assets/styles/index.js';
+import {useDevice} from '../../hooks/index.js';
 import {useLoadOlderMessagesMutation} from '../../store/messages/api.js';
 import {Badge, Button, IconButton} from '../index.js';
 import MessageRow from './MessageRow.js';
 import Typing from './Typing.js';
-import {useInvertedScroll} from './useInvertedScroll.js';
 
-const renderRow = ({item}) => <MessageRow row={item} />;
-const scrollToNewest = (listRef) =>
-  listRef.current.scrollToOffset({offset: 0, animated: false});
+// Up to this scroll offset, a new message scrolls into view and counts as read.
+const AUTOSCROLL_OFFSET = 80;
+const SCROLL_DEBOUNCE_MS = 100;
 
-/** An inverted list, so that offset 0 is the newest message in a thread of any length. */
+const renderRow = (row) => <MessageRow row={row} />;
+
+/** Returns a scroll offset listener that reports whether the newest message is out of view. */
+function useOffsetReporter(onScrolledBackChange) {
+  // Debounced, because a new row raises the offset until the autoscroll ends.
+  const reportOffset = useMemo(
+    () =>
+      debounce(
+        (offset) => onScrolledBackChange(offset > AUTOSCROLL_OFFSET),
+        SCROLL_DEBOUNCE_MS,
+      ),
+    [onScrolledBackChange],
+  );
+  useEffect(() => reportOffset.cancel, [reportOffset]);
+  return reportOffset;
+}
+
 export default function MessageList({
   thread,
   rows,
@@ -23,8 +40,9 @@ export default function MessageList({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {ChatList} = useDevice();
   const listRef = useRef(null);
-  const scrollProps = useInvertedScroll(listRef, onScrolledBackChange);
+  const reportOffset = useOffsetReporter(onScrolledBackChange);
   const [loadPage, {isLoading, isError}] = useLoadOlderMessagesMutation();
   const cursor = thread.messages.at(-1)?.seq;
   const hasOlder = cursor > 1;
@@ -32,31 +50,25 @@ export default function MessageList({
   const ownNewestKey = rows[0].side === 'own' ? rows[0].key : null;
 
   useEffect(() => {
-    if (ownNewestKey) scrollToNewest(listRef);
+    if (ownNewestKey) listRef.current.scrollToNewest();
   }, [ownNewestKey]);
 
   return (
     <View style={styles.fill}>
-      <FlatList
-        {...scrollProps}
+      <ChatList
         ref={listRef}
-        inverted
         role="log"
         aria-label={t('messages.conversation')}
-        tabIndex={0}
-        data={rows}
+        items={rows}
         renderItem={renderRow}
-        initialNumToRender={14}
-        windowSize={7}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onEndReached={() =>
+        autoscrollOffset={AUTOSCROLL_OFFSET}
+        onOffsetChange={reportOffset}
+        onOldestReached={() =>
           hasOlder && !isLoading && !isError && loadOlderPage()
         }
-        onEndReachedThreshold={1}
-        ListHeaderComponent={<Typing threadId={thread.id} />}
-        ListFooterComponent={
+        footer={<Typing threadId={thread.id} />}
+        header={
           hasOlder ? (
             <Button
               variant="clear"
@@ -74,7 +86,7 @@ export default function MessageList({
             icon={mdiChevronDown}
             tone="link"
             label={t('messages.latest')}
-            onPress={() => scrollToNewest(listRef)}
+            onPress={() => listRef.current.scrollToNewest()}
             style={styles.scrollButton}
           />
           <Badge
