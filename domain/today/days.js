@@ -49,7 +49,7 @@ function nextTrainingDay(plan, today) {
 export function todayIn(plan, today) {
   const current = plan.publications.at(-1);
   const {due} = calendarOf(plan)(today);
-  if (plan.client?.status === 'archived')
+  if (plan.client.status === 'archived')
     return {kind: 'archived', due, next: null};
   if (!current) return {kind: 'none', due, next: null};
 

@@ -22,7 +22,7 @@ export function withCorrections(log, items) {
 }
 
 export function withUnsent(plan, allItems) {
-  const items = aboutClient(allItems, plan.client?.id);
+  const items = aboutClient(allItems, plan.client.id);
   const logs = [...plan.recentLogs, ...unsentOf(items, 'log')].map((log) =>
     withCorrections(log, items),
   );

@@ -23,7 +23,7 @@ export default function QuietDay({plan, day: {kind, next, until}, today}) {
   const format = useFormat();
   const date = kind === 'waiting' ? plan.publications.at(-1).startDate : until;
   const words = date ? {date: format.date(date, 'long')} : {context: 'open'};
-  const wayOn = plan.client && WAYS_ON[kind];
+  const wayOn = WAYS_ON[kind];
 
   return (
     <>
