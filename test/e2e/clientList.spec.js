@@ -47,6 +47,22 @@ test('Acceptance 10: pain 8 flags the list until the log is opened', async ({
   await expect(row).not.toContainText('Pain 8');
 });
 
+test('a log opens again from the cache', async ({open}) => {
+  const programme = await addProgramme(pro, client);
+  await client.post('/logs', logOf(programme, MONDAY));
+  const page = await open(pro, `clients/${client.clientId}`);
+  const logRow = getRow(page, /Knee strength.*pain/i);
+  const replyButton = page.getByRole('button', {name: 'Reply'});
+  await logRow.click();
+  await expect(replyButton).toBeVisible();
+  await page.goBack();
+  await expect(replyButton).toHaveCount(0);
+
+  await logRow.click();
+  await replyButton.click();
+  await expect(page.getByRole('textbox', {name: 'Message'})).toBeVisible();
+});
+
 test('Acceptance 12: a professional outside the care team is refused the record', async ({
   server,
   open,

@@ -30,9 +30,7 @@ export default function LogDetail({route}) {
       <QueryState query={query}>
         {() => (
           <>
-            {isPro && query.refetch && (
-              <PainFlag log={log} reload={query.refetch} format={format} />
-            )}
+            {isPro && query.refetch && <PainFlag log={log} format={format} />}
             <Summary log={log} format={format} />
             {log.targets.map((item) => (
               <ExerciseResult key={item.order} item={item} log={log} />

@@ -34,5 +34,9 @@ const logsApi = api.injectEndpoints({
 });
 keepOffline(logsApi.endpoints.getLog);
 
-export const {useGetLogQuery, useListLogsInfiniteQuery, useOpenLogMutation} =
-  logsApi;
+export const {
+  useGetLogQuery,
+  useLazyGetLogQuery,
+  useListLogsInfiniteQuery,
+  useOpenLogMutation,
+} = logsApi;

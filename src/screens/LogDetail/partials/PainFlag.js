@@ -3,28 +3,33 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/index.js';
-import {useOpenLogMutation} from '../../../store/logs/api.js';
+import {
+  useLazyGetLogQuery,
+  useOpenLogMutation,
+} from '../../../store/logs/api.js';
 
 /**
  * Clears the flag that stands when the log comes on screen. One that a
  * correction raises later needs a tap, as nobody may be looking by then.
  */
-export default function PainFlag({log, reload, format}) {
+export default function PainFlag({log, format}) {
   const {t} = useTranslation();
   const [openLog] = useOpenLogMutation();
-  const {flag} = log;
+  // The screen's own refetch would throw: with a cached log, this mounts before that query starts.
+  const [fetchLog] = useLazyGetLogQuery();
+  const {id, flag} = log;
 
   useFocusEffect(
     useCallback(() => {
       let onScreen = true;
-      reload().then(({data, isSuccess}) => {
+      fetchLog(id).then(({data, isSuccess}) => {
         if (onScreen && isSuccess && data.flag?.openedAt === null)
           openLog(data);
       });
       return () => {
         onScreen = false;
       };
-    }, [reload, openLog]),
+    }, [fetchLog, id, openLog]),
   );
 
   if (!flag) return null;
