@@ -9,12 +9,14 @@ import {createRoot, FormScroll, KeyboardAvoider} from './layout.js';
 import {keep, release} from './localFiles.js';
 import {createMedia} from './media.js';
 import {createMediaViews} from './MediaViews.js';
+import {Modal} from './Modal.js';
 import {passkeys} from './passkeys.js';
 import {permissions} from './permissions.js';
 import {pickers} from './pickers.js';
 import {createNetwork, foreground} from './presence.js';
 import {releaseServerUrl} from './serverUrl.js';
 import {copyText, shareText} from './sharing.js';
+import {SlideIn} from './SlideIn.js';
 import {createStorage} from './storage.js';
 import {createTransfers} from './transfers.js';
 import {
@@ -70,6 +72,8 @@ export function createPhoneDevice({
     Root: createRoot(CameraHost),
     KeyboardAvoider,
     FormScroll,
+    Modal,
+    SlideIn,
     ChatInput,
     ChatList,
     DateInput,

@@ -6,8 +6,10 @@ import {
   KeyboardProvider,
 } from 'react-native-keyboard-controller';
 
-// Room under the focused field for its error and the screen's main button.
-const FIELD_CLEARANCE = 120;
+// Room under the focused field for its error and a button.
+const FIELD_CLEARANCE = 96;
+// With a footer the button is there, so only the error needs room.
+const ERROR_CLEARANCE = 32;
 
 export const createRoot = (CameraHost) =>
   function Root({children}) {
@@ -22,18 +24,18 @@ export const createRoot = (CameraHost) =>
     );
   };
 
+// Without automaticOffset, which would measure a screen during its transition.
 export const KeyboardAvoider = ({style, ...props}) => (
   <KeyboardAvoidingView
     behavior="padding"
-    automaticOffset
     style={[styles.fill, style]}
     {...props}
   />
 );
 
-export const FormScroll = (props) => (
+export const FormScroll = ({footerHeight = 0, ...props}) => (
   <KeyboardAwareScrollView
-    bottomOffset={FIELD_CLEARANCE}
+    bottomOffset={Math.max(FIELD_CLEARANCE, footerHeight + ERROR_CLEARANCE)}
     keyboardShouldPersistTaps="handled"
     {...props}
   />

@@ -6,7 +6,7 @@ import {
 } from 'expo-image-picker';
 import {addLocalFile} from './localFiles.js';
 import {requireCamera} from './permissions.js';
-import {sheetClosed} from './sheetClosed.js';
+import {waitForModalDismissal} from './modalDismissal.js';
 
 // Android's file providers disagree about what a CSV file is.
 const DOCUMENT_TYPES = {
@@ -30,7 +30,7 @@ const VIDEO = {
 const MAX_FILM_SECONDS = 60;
 
 async function fileFrom(picker, options) {
-  await sheetClosed();
+  await waitForModalDismissal();
   const {canceled, assets} = await picker(options);
   if (canceled) return null;
   const [{uri, name, fileName, mimeType}] = assets;

@@ -1,13 +1,13 @@
 import {setStringAsync} from 'expo-clipboard';
 import {Share} from 'react-native';
-import {sheetClosed} from './sheetClosed.js';
+import {waitForModalDismissal} from './modalDismissal.js';
 
 export async function copyText(text) {
   await setStringAsync(text);
 }
 
 export async function shareText(message) {
-  await sheetClosed();
+  await waitForModalDismissal();
   const {action} = await Share.share({message});
   return action === Share.dismissedAction ? null : 'shared';
 }

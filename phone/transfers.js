@@ -8,7 +8,7 @@ import {
 } from '../src/services/transfers.js';
 import {scratchFolder} from './folders.js';
 import {findLocalFile} from './localFiles.js';
-import {sheetClosed} from './sheetClosed.js';
+import {waitForModalDismissal} from './modalDismissal.js';
 
 // A download is often named after a client, whose name may hold anything.
 const safeFileName = (name) => name.replace(/[^\p{L}\p{M}\p{N} ._-]+/gu, '-');
@@ -33,7 +33,7 @@ export const createTransfers = (server) => ({
     await response.body.pipeTo(file.writableStream()).catch((cause) => {
       throw unreachable(cause);
     });
-    await sheetClosed();
+    await waitForModalDismissal();
     await shareAsync(file.uri, {dialogTitle: fileName});
   },
 });

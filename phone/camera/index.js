@@ -1,23 +1,8 @@
 import {createRef, useImperativeHandle, useState} from 'react';
-import {Keyboard, Modal, Platform} from 'react-native';
-import {FullWindowOverlay} from 'react-native-screens';
+import {Keyboard} from 'react-native';
+import {Modal} from '../Modal.js';
 import {requireCamera} from '../permissions.js';
 import CameraScreen from './CameraScreen.js';
-
-// The camera may open from a sheet, and iOS shows no second Modal beside one.
-const Cover = ({onClose, children}) =>
-  Platform.OS === 'ios' ? (
-    <FullWindowOverlay>{children}</FullWindowOverlay>
-  ) : (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      hardwareAccelerated
-      onRequestClose={onClose}
-    >
-      {children}
-    </Modal>
-  );
 
 /** `takePhoto` opens the camera screen in CameraHost, which Root mounts. */
 export function createCamera() {
@@ -38,9 +23,9 @@ export function createCamera() {
     const close = () => finish(null);
 
     return (
-      <Cover onClose={close}>
+      <Modal isTopmost onRequestClose={close}>
         <CameraScreen onPhoto={finish} onClose={close} />
-      </Cover>
+      </Modal>
     );
   }
 

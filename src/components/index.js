@@ -31,6 +31,7 @@ export {default as Stepper} from './forms/Stepper.js';
 export {default as TextField} from './forms/TextField.js';
 export {default as HeaderBar} from './layout/HeaderBar.js';
 export {default as List} from './layout/List.js';
+export {default as PageScroll} from './layout/PageScroll.js';
 export {default as Screen} from './layout/Screen.js';
 export {default as Menu} from './overlays/Menu.js';
 export {default as Sheet} from './overlays/Sheet.js';

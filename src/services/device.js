@@ -55,8 +55,13 @@ import {createContext} from 'react';
  *
  * Components
  *   Root                      wraps the app, inside its theme and texts
- *   KeyboardAvoider           {style}; a View that shrinks above the keyboard
- *   FormScroll                a ScrollView that keeps the focused field in sight
+ *   KeyboardAvoider           a View at the top of the window that shrinks above the keyboard
+ *   FormScroll                a ScrollView that keeps the focused field in sight, above a
+ *                             footer of `footerHeight`
+ *   Modal                     {aria-label, onRequestClose, isTopmost}; transparent and as large
+ *                             as the window. On iOS it waits until any sibling has closed,
+ *                             unless `isTopmost`; nothing can open above such a one
+ *   SlideIn                   a View that animates in from below, unless motion is reduced
  *   ChatInput                 a multiline TextInput that resizes to its text; only a
  *                             desktop browser calls onSubmitEditing, on Enter
  *   ChatList                  {items, renderItem, header, footer, autoscrollOffset,

@@ -54,7 +54,8 @@ export const contract = [
         ].map((part) => Object.keys(part).sort().join(' ')),
     ],
     expected: [
-      'ChatInput ChatList DateInput FormScroll Image KeyboardAvoider Root TimeInput Video clock ' +
+      'ChatInput ChatList DateInput FormScroll Image KeyboardAvoider Modal Root SlideIn ' +
+        'TimeInput Video clock ' +
         'copyText credentials enableTimerSignal files foreground keepAwake ' +
         'locale media name ' +
         'network openSocket passkeys permissions platform push reload serverUrl ' +

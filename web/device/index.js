@@ -7,6 +7,7 @@ import {readLocale} from './locale.js';
 import {media} from './media.js';
 import {Image, Video} from './MediaViews.js';
 import {nameBrowser} from './name.js';
+import {Modal, SlideIn} from './overlays.js';
 import {passkeys} from './passkeys.js';
 import {permissions} from './permissions.js';
 import {foreground, network, warnBeforeClosing} from './presence.js';
@@ -57,6 +58,8 @@ export function createBrowserDevice({push = null} = {}) {
     Root,
     KeyboardAvoider,
     FormScroll,
+    Modal,
+    SlideIn,
     ChatInput,
     ChatList,
     DateInput,

@@ -8,7 +8,7 @@ export const KeyboardAvoider = ({style, ...props}) => (
   <View style={[styles.fill, style]} {...props} />
 );
 
-export const FormScroll = (props) => (
+export const FormScroll = ({footerHeight, ...props}) => (
   <ScrollView keyboardShouldPersistTaps="handled" {...props} />
 );
 

@@ -3,6 +3,7 @@ export default {
     'Stepwell can’t be reached. Check your connection and try again.',
   refused: 'That didn’t go through. Try again in a moment.',
   fileGone: 'That file is no longer on this device. Choose it again.',
+  cannotCall: 'This device can’t make calls. Dial {{phone}} on a phone.',
   picker: {
     date: 'Choose a date',
     time: 'Choose a time',

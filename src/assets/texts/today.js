@@ -89,7 +89,6 @@ export default {
       'Stepwell isn’t for emergencies. If the pain is severe or you feel unwell, call your local emergency number.',
     contact: 'To speak to {{name}}:',
     call: 'Call {{phone}}',
-    cannotCall: 'This device can’t make calls. Dial {{phone}} on a phone.',
   },
 
   programme: {

@@ -34,7 +34,6 @@ export default function SaveTemplateSheet({
         form={form}
         name="title"
         label={t('templates.name')}
-        returnKeyType="done"
         onSubmitEditing={form.submit}
       />
       <SwitchRow

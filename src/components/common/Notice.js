@@ -6,6 +6,7 @@ import {
 } from '@mdi/js';
 import {View} from 'react-native';
 import {makeStyles, tones, useColors} from '../../assets/styles/index.js';
+import {useIosAnnouncement} from '../../hooks/useIosAnnouncement.js';
 import Button from './Button.js';
 import {GroundContext, PLAIN_GROUND} from './ground.js';
 import Icon from './Icon.js';
@@ -38,6 +39,9 @@ export default function Notice({
   const colors = useColors();
   const accent = tone === 'neutral' ? 'link' : tones[tone].text;
   const fill = colors[tones[tone].fill];
+  useIosAnnouncement(
+    props.role === 'alert' && [title, message].filter(Boolean).join('. '),
+  );
 
   return (
     <View

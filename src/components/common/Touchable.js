@@ -48,6 +48,10 @@ export default function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      // Phones ignore aria-pressed and aria-current, and browsers ignore this.
+      accessibilityState={{
+        selected: Boolean(props['aria-pressed'] ?? props['aria-current']),
+      }}
       {...(PRESSED_BY_SPACE.includes(role) && {onKeyDown})}
       {...props}
       onPress={handlePress}

@@ -2,6 +2,7 @@ import {mdiAlertCircleOutline} from '@mdi/js';
 import {useId, useState} from 'react';
 import {View} from 'react-native';
 import {makeStyles} from '../../assets/styles/index.js';
+import {useIosAnnouncement} from '../../hooks/useIosAnnouncement.js';
 import Icon from '../common/Icon.js';
 import Text from '../common/Text.js';
 
@@ -17,6 +18,7 @@ export default function Field({
   children,
 }) {
   const styles = useFieldStyles();
+  useIosAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && !hideLabel && (

@@ -12,28 +12,62 @@ import Sheet from '../overlays/Sheet.js';
 import {bindable} from './bindable.js';
 import Field, {useField, useFieldStyles} from './Field.js';
 
-/** On iOS a picker is a wheel, too tall to stand in a form. */
-function WheelSheet({label, shown, disabled, children}) {
+const getKey = (option) => String(option.value ?? '');
+
+function OptionPicker({options, selected, onSelect, ...props}) {
+  return (
+    <Picker
+      {...props}
+      selectedValue={getKey(selected)}
+      onValueChange={(_, index) => onSelect(options[index])}
+    >
+      {options.map((option) => (
+        <Picker.Item
+          key={getKey(option)}
+          value={getKey(option)}
+          label={option.label}
+        />
+      ))}
+    </Picker>
+  );
+}
+
+/** On iOS a picker is a wheel, too tall for a form. It calls `onSelect` only on Done. */
+function WheelSheet({label, disabled, options, selected, onSelect}) {
   const {t} = useTranslation();
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  const styles = useStyles();
+  const [wheelOption, setWheelOption] = useState(null);
+  const close = () => setWheelOption(null);
+
+  function confirmOption() {
+    close();
+    onSelect(wheelOption);
+  }
+
   return (
     <>
       <Touchable
         label={label}
-        aria-valuetext={shown}
+        aria-valuetext={selected.label}
         disabled={disabled}
-        onPress={() => setOpen(true)}
+        onPress={() => setWheelOption(selected)}
         style={StyleSheet.absoluteFill}
       />
-      <Sheet
-        visible={open}
-        title={label}
-        onClose={close}
-        footer={<Button title={t('common.done')} onPress={close} />}
-      >
-        {children}
-      </Sheet>
+      {wheelOption && (
+        <Sheet
+          title={label}
+          onClose={close}
+          footer={<Button title={t('common.done')} onPress={confirmOption} />}
+        >
+          <OptionPicker
+            accessibilityLabel={label}
+            options={options}
+            selected={wheelOption}
+            onSelect={setWheelOption}
+            itemStyle={styles.wheelItem}
+          />
+        </Sheet>
+      )}
     </>
   );
 }
@@ -44,34 +78,18 @@ function SelectField({value, onChange, options, placeholder, ...props}) {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const {field, frame, input} = useField(props);
-  const isWheel = Platform.OS === 'ios';
   const chosen = options.find((option) => option.value === value);
-  const shown = chosen ?? {
+  const selected = chosen ?? {
     value: null,
     label: placeholder ?? t('common.choose'),
   };
-  const offered = chosen ? options : [shown, ...options];
-  const keyOf = (option) => String(option.value ?? '');
-
-  const picker = (
-    <Picker
-      {...input}
-      mode="dropdown"
-      enabled={!props.disabled}
-      selectedValue={keyOf(shown)}
-      onValueChange={(_, index) => onChange(offered[index].value)}
-      style={!isWheel && styles.unseen}
-      itemStyle={styles.wheelItem}
-    >
-      {offered.map((option) => (
-        <Picker.Item
-          key={keyOf(option)}
-          value={keyOf(option)}
-          label={option.label}
-        />
-      ))}
-    </Picker>
-  );
+  const pickerProps = {
+    options: chosen ? options : [selected, ...options],
+    selected,
+    onSelect(option) {
+      if (option.value !== selected.value) onChange(option.value);
+    },
+  };
 
   return (
     <Field {...field} frame={frame}>
@@ -80,19 +98,25 @@ function SelectField({value, onChange, options, placeholder, ...props}) {
         numberOfLines={1}
         style={[fieldStyles.input, !chosen && styles.placeholder]}
       >
-        {shown.label}
+        {selected.label}
       </Text>
       <Icon path={mdiMenuDown} tone="ink" style={fieldStyles.adornment} />
-      {isWheel ? (
+      {Platform.OS === 'ios' ? (
         <WheelSheet
+          {...pickerProps}
           label={props.label}
-          shown={shown.label}
           disabled={props.disabled}
-        >
-          {picker}
-        </WheelSheet>
+        />
       ) : (
-        picker
+        <OptionPicker
+          {...input}
+          {...pickerProps}
+          // Android's picker ignores aria-label.
+          accessibilityLabel={props.label}
+          mode="dropdown"
+          enabled={!props.disabled}
+          style={styles.unseen}
+        />
       )}
     </Field>
   );
@@ -107,7 +131,8 @@ const useStyles = makeStyles(({colors, type}) => ({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view whose opacity is 0.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
     color: colors.ink,
     backgroundColor: colors.surface,
   },

@@ -55,6 +55,7 @@ function Stepper({
         value={number.text}
         onChangeText={number.type}
         inputMode={number.inputMode}
+        enterKeyHint="done"
         readOnly={props.disabled}
         placeholderTextColor={colors.muted}
         {...input}

@@ -20,6 +20,13 @@ const roomFor = (lines) => ({
   textAlignVertical: 'top',
 });
 
+// iOS adds a Done button to a number pad only if it has an `enterKeyHint`.
+function getReturnKeyProps(enterKeyHint = 'done') {
+  // Blurring before the next input takes the focus would close the keyboard.
+  const submitBehavior = enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit';
+  return {enterKeyHint, submitBehavior};
+}
+
 /** Also takes TextInput's props. `kind` picks the keypad: email, name or phone. */
 function TextField({
   value,
@@ -41,7 +48,10 @@ function TextField({
         multiline={lines > 1}
         readOnly={props.disabled}
         placeholderTextColor={colors.muted}
+        // Phones ignore aria-describedby.
+        accessibilityHint={field.error || field.hint || undefined}
         {...KINDS[kind]}
+        {...(lines === 1 && getReturnKeyProps(props.enterKeyHint))}
         {...input}
         style={[styles.input, lines > 1 && roomFor(lines), inputStyle]}
       />

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles} from '../../assets/styles/index.js';
+import {useHardwareBack} from '../../hooks/useHardwareBack.js';
 import {usePlacement} from '../../hooks/usePlacement.js';
 import {useWide} from '../../hooks/useWide.js';
 import {GroundContext} from '../common/ground.js';
@@ -37,6 +38,7 @@ export default function HeaderBar({
   const {kind} = usePlacement();
   const way = nav ?? (kind === 'detail' ? 'back' : 'none');
   const inPane = kind === 'pane';
+  useHardwareBack(onBack);
 
   return (
     <GroundContext value={wide ? WHITE : BLUE}>

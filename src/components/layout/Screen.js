@@ -1,5 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, space} from '../../assets/styles/index.js';
@@ -16,7 +16,14 @@ import HeaderBar from './HeaderBar.js';
 import InsetsTaken from './InsetsTaken.js';
 import {PageContext, usePageScroll, usePageStyle} from './page.js';
 
-function ScrollingBody({hero, onRefresh, scrollRef, style, children}) {
+function ScrollingBody({
+  hero,
+  footerHeight,
+  onRefresh,
+  scrollRef,
+  style,
+  children,
+}) {
   const styles = useStyles();
   const {FormScroll} = useDevice();
   const {contentContainerStyle, ...scrolling} = usePageScroll({
@@ -27,6 +34,7 @@ function ScrollingBody({hero, onRefresh, scrollRef, style, children}) {
     <FormScroll
       {...scrolling}
       ref={scrollRef}
+      footerHeight={footerHeight}
       style={styles.fill}
       contentContainerStyle={styles.grow}
     >
@@ -44,12 +52,12 @@ function StatusBarGround() {
   return <View style={[!wide && styles.brand, {height: top}]} />;
 }
 
-function Footer({page, children}) {
+function Footer({page, onLayout, children}) {
   const styles = useStyles();
   const wide = useWide();
   const paddingBottom = Math.max(useBottomInset(), space.lg);
   return (
-    <View style={[styles.footer, {paddingBottom}]}>
+    <View onLayout={onLayout} style={[styles.footer, {paddingBottom}]}>
       <View style={page}>
         <ButtonRow style={wide && styles.wideButtons}>{children}</ButtonRow>
       </View>
@@ -82,6 +90,7 @@ export default function Screen({
   const {KeyboardAvoider} = useDevice();
   const {kind, openParams} = usePlacement();
   const page = usePageStyle(width);
+  const [footerHeight, setFooterHeight] = useState(0);
   const {title} = headerProps;
   const inside = useMemo(
     () => ({kind: 'nested', openParams, title}),
@@ -110,6 +119,7 @@ export default function Screen({
             {scroll ? (
               <ScrollingBody
                 hero={hero}
+                footerHeight={footer ? footerHeight : 0}
                 onRefresh={onRefresh}
                 scrollRef={scrollRef}
                 style={contentStyle}
@@ -122,7 +132,16 @@ export default function Screen({
           </InsetsTaken>
         </PageContext>
       </PlacementContext>
-      {footer && <Footer page={page}>{footer}</Footer>}
+      {footer && (
+        <Footer
+          page={page}
+          onLayout={({nativeEvent}) =>
+            setFooterHeight(nativeEvent.layout.height)
+          }
+        >
+          {footer}
+        </Footer>
+      )}
     </Frame>
   );
 }

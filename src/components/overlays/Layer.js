@@ -1,4 +1,4 @@
-import {Modal, Pressable, StyleSheet} from 'react-native';
+import {Pressable, StyleSheet} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {createContext, useContext, useLayoutEffect} from 'react';
 import {makeStyles} from '../../assets/styles/index.js';
@@ -10,27 +10,33 @@ import {useCloseOnBack} from './useCloseOnBack.js';
 /** The whole window's safe area, whatever the screen beneath has taken of it. */
 export const WindowInsetsContext = createContext(null);
 
-/** Covers the app and holds the focus. Escape, Back or a tap outside closes it. */
-export default function Layer({label, onClose, dim, style, children}) {
+/**
+ * Covers the app and holds the focus. Escape, Back or a tap outside closes it.
+ * `isTopmost` is passed to the Device's Modal.
+ */
+export default function Layer({
+  label,
+  onClose,
+  dim,
+  isTopmost,
+  style,
+  children,
+}) {
   const styles = useStyles();
-  const {KeyboardAvoider} = useDevice();
+  const {KeyboardAvoider, Modal} = useDevice();
   const insets = useContext(WindowInsetsContext);
   const {blockLastTapPoint} = useDoubleTapGuard();
   useLayoutEffect(blockLastTapPoint, [blockLastTapPoint]);
   useCloseOnBack(onClose);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Modal isTopmost={isTopmost} aria-label={label} onRequestClose={onClose}>
       <SafeAreaInsetsContext value={insets}>
         <GroundContext value={PLAIN_GROUND}>
-          <KeyboardAvoider style={[styles.content, style]}>
+          <KeyboardAvoider
+            onAccessibilityEscape={onClose}
+            style={[styles.content, style]}
+          >
             {children}
           </KeyboardAvoider>
         </GroundContext>

@@ -1,48 +1,38 @@
-import {useEffect, useState} from 'react';
-import {Animated, Easing, Platform, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, sizes, space} from '../../assets/styles/index.js';
-import {useReducedMotion} from '../../hooks/useReducedMotion.js';
+import {useDevice} from '../../hooks/useDevice.js';
+import {useBottomInset} from '../../hooks/usePlacement.js';
 import {useWide} from '../../hooks/useWide.js';
-
-function useRise() {
-  const still = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(still ? 0 : space.xl));
-  useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: 160,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [translateY]);
-  return {transform: [{translateY}]};
-}
 
 /** A Layer's surface: along the bottom on phones, and in the middle when wide. */
 export default function Panel({width = sizes.dialog, tall, children}) {
   const styles = useStyles();
   const wide = useWide();
-  const {top, bottom} = useSafeAreaInsets();
-  const rise = useRise();
+  const {SlideIn} = useDevice();
+  const {top, left, right} = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: useBottomInset(),
+  };
   return (
-    <Animated.View
+    <SlideIn
       style={[
         styles.place,
         wide ? styles.middle : {paddingTop: top + space.xl},
-        rise,
       ]}
     >
       <View
         style={[
           styles.panel,
-          wide ? [styles.dialog, {maxWidth: width}] : {paddingBottom: bottom},
+          wide ? [styles.dialog, {maxWidth: width}] : safeAreaPadding,
           tall && styles.tall,
         ]}
       >
         {children}
       </View>
-    </Animated.View>
+    </SlideIn>
   );
 }
 

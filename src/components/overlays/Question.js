@@ -18,7 +18,7 @@ export default function Question({
   const {t} = useTranslation();
   const decline = () => onAnswer(false);
   return (
-    <Layer dim label={title} onClose={decline}>
+    <Layer dim isTopmost label={title} onClose={decline}>
       <Panel>
         <ScrollView contentContainerStyle={styles.body}>
           <Text variant="heading" heading={2}>

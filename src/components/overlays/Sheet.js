@@ -1,6 +1,6 @@
 import {mdiClose} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/styles/index.js';
 import {useConfirmDiscard} from '../../hooks/useOverlays.js';
 import ButtonRow from '../common/ButtonRow.js';
@@ -9,6 +9,7 @@ import Titles from '../common/Titles.js';
 import Layer from './Layer.js';
 import {OverlayHost} from './OverlayProvider.js';
 import Panel from './Panel.js';
+import SheetScroll from './SheetScroll.js';
 
 /**
  * A bottom sheet on phones and a dialog when wide. Its children are mounted
@@ -53,12 +54,7 @@ export default function Sheet({
           />
         </View>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
+          <SheetScroll>{children}</SheetScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
@@ -79,6 +75,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   fill: {flex: 1},
-  body: {gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg},
   footer: {padding: space.lg, paddingTop: space.sm},
 });

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   EmptyState,
+  PageScroll,
   QueryState,
   Screen,
   SearchField,
@@ -44,18 +45,20 @@ export default function Clients({navigation}) {
       <QueryState query={clients} padded>
         {(all) =>
           isEmpty ? (
-            <EmptyState
-              icon={mdiAccountGroupOutline}
-              title={t('clients.empty.title')}
-              message={t('clients.empty.message')}
-              action={invite}
-            >
-              <Button
-                variant="clear"
-                title={t('imports.open')}
-                onPress={() => navigation.navigate('ImportClients')}
-              />
-            </EmptyState>
+            <PageScroll onRefresh={clients.refetch}>
+              <EmptyState
+                icon={mdiAccountGroupOutline}
+                title={t('clients.empty.title')}
+                message={t('clients.empty.message')}
+                action={invite}
+              >
+                <Button
+                  variant="clear"
+                  title={t('imports.open')}
+                  onPress={() => navigation.navigate('ImportClients')}
+                />
+              </EmptyState>
+            </PageScroll>
           ) : (
             <Caseload
               clients={all}

@@ -31,6 +31,7 @@ export default function Template({route}) {
   return (
     <Screen
       width="narrow"
+      onRefresh={query.refetch}
       title={template?.title ?? t('templates.one')}
       subtitle={template && templateSummary(t, template)}
       actions={isOwn && <OwnerMenu template={template} />}

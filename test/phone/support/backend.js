@@ -1,30 +1,30 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
+import {network} from './network.js';
 
 /**
- * Starts the production server with `env`, in a child process because Jest can't
- * load its ES modules. `runCommand` names a command in backendProcess.js.
+ * Starts the server in a child process, because Jest can't load its ES modules.
+ * `runCommand` names a command in `scriptName`.
  */
-export async function startBackend(env) {
-  const child = fork(path.join(__dirname, 'backendProcess.js'), {
+export async function startBackend(scriptName, env) {
+  const child = fork(path.join(__dirname, scriptName), {
     env: {...process.env, ...env},
   });
   const exited = once(child, 'exit');
 
-  async function receiveMessage() {
+  async function receiveResult() {
     const [message] = await Promise.race([once(child, 'message'), exited]);
     if (!child.connected)
-      throw new Error(`backendProcess.js exited with code ${child.exitCode}`);
-    return message;
+      throw new Error(`${scriptName} exited with code ${child.exitCode}`);
+    return message.result;
   }
 
-  const {url} = await receiveMessage();
+  network.serverUrl = await receiveResult();
   return {
-    url,
     runCommand(command, ...args) {
       child.send({command, args});
-      return receiveMessage();
+      return receiveResult();
     },
     async stop() {
       child.disconnect();

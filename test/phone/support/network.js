@@ -8,18 +8,38 @@ import {phone} from './phone.js';
 const {fetch: nodeFetch, FormData: NodeForm} = globalThis;
 
 const LOOPBACK = ['localhost', '127.0.0.1'];
+const RELEASE_ORIGIN = /^(https|wss):\/\/stepwell\.test/;
+
+export const network = {
+  /** The loopback server that receives the requests for the release's address. */
+  serverUrl: null,
+  /** 'pending' holds each request and 'failing' rejects it, while the phone stays online. */
+  fault: null,
+  activeRequestCount: 0,
+};
+
+const resolveUrl = (url) =>
+  network.serverUrl ? url.replace(RELEASE_ORIGIN, network.serverUrl) : url;
+
 const canReach = (url) =>
   phone.online && LOOPBACK.includes(new URL(url).hostname);
 
-async function fetch(resource, options) {
-  if (!canReach(resource.url ?? resource)) {
+async function fetch(requestedUrl, options) {
+  const url = resolveUrl(requestedUrl);
+  if (network.fault === 'pending') return new Promise(() => {});
+  if (network.fault === 'failing' || !canReach(url))
     throw new TypeError('Network request failed');
+  network.activeRequestCount += 1;
+  try {
+    return await nodeFetch(url, options);
+  } finally {
+    network.activeRequestCount -= 1;
   }
-  return nodeFetch(resource, options);
 }
 
 class WebSocket extends NodeSocket {
-  constructor(url, protocols, options) {
+  constructor(requestedUrl, protocols, options) {
+    const url = resolveUrl(requestedUrl);
     const noLookup = (host, hints, answer) =>
       setImmediate(answer, new Error('Offline'));
     super(url, protocols, {

@@ -1,5 +1,10 @@
 import {File, Paths} from 'expo-file-system';
-import {AppState} from 'react-native';
+import {AppState, Dimensions} from 'react-native';
+
+export const WINDOWS = {
+  phone: {width: 390, height: 844, scale: 3, fontScale: 1},
+  tablet: {width: 1366, height: 1024, scale: 2, fontScale: 1},
+};
 
 const fresh = () => ({
   keychain: new Map(),
@@ -23,6 +28,7 @@ export const phone = {
 
   reset() {
     Object.assign(phone, fresh());
+    phone.setWindow(WINDOWS.phone);
     [Paths.cache, Paths.document]
       .flatMap((folder) => folder.list())
       .forEach((entry) => entry.delete());
@@ -38,6 +44,8 @@ export const phone = {
     phone.online = online;
     phone.networkListeners.forEach((hear) => hear(phone.networkState()));
   },
+
+  setWindow: (window) => Dimensions.set({window, screen: window}),
 
   setAppState(state) {
     AppState.currentState = state;

@@ -1,8 +1,15 @@
 import 'react-native-gesture-handler/jestSetup.js';
+import {format} from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {configure} from '@testing-library/react-native';
-import {AppState, Platform, ReactNativeVersion} from 'react-native';
-import {installNetwork} from './network.js';
+import {cleanupAsync, configure} from '@testing-library/react-native';
+import {
+  AppState,
+  Linking,
+  Platform,
+  ReactNativeVersion,
+  View,
+} from 'react-native';
+import {installNetwork, network} from './network.js';
 import {phone} from './phone.js';
 
 function mockOf(name) {
@@ -34,6 +41,10 @@ jest.mock('@react-native-community/datetimepicker', () =>
   mockOf('dateTimePicker'),
 );
 jest.mock('@react-native-community/netinfo', () => mockOf('netInfo'));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: jest.fn(),
+}));
 jest.mock('expo-clipboard', () => mockOf('clipboard'));
 jest.mock('expo-crypto', () => mockOf('crypto'));
 jest.mock('expo-document-picker', () => mockOf('documentPicker'));
@@ -45,6 +56,22 @@ jest.mock('react-native-passkey', () => mockOf('passkey'));
 jest.mock('react-native-video', () => mockOf('video'));
 jest.mock('react-native-vision-camera', () => mockOf('visionCamera'));
 
+// Hermes lacks these, so the app and its libraries must work without them.
+const HERMES_INTL = [
+  'Collator',
+  'DateTimeFormat',
+  'NumberFormat',
+  'getCanonicalLocales',
+];
+for (const name of Object.getOwnPropertyNames(Intl))
+  if (!HERMES_INTL.includes(name)) delete Intl[name];
+delete Intl.DateTimeFormat.prototype.formatRange;
+delete Intl.NumberFormat.prototype.formatToParts;
+delete Array.prototype.toSorted;
+
+// React captures a stack trace for each element, and Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 5;
+
 installNetwork();
 configure({asyncUtilTimeout: 20_000});
 
@@ -54,14 +81,29 @@ Object.assign(Platform.constants, {
   reactNativeVersion: ReactNativeVersion,
 });
 
+// React Native's elements have this method, but its View mock doesn't.
+View.prototype.getBoundingClientRect = () => ({top: 0, bottom: 0, height: 0});
 AppState.addEventListener = (type, listener) => {
   if (type === 'change') phone.appStateListeners.add(listener);
   return {remove: () => phone.appStateListeners.delete(listener)};
 };
 
+const consoleMessages = [];
+for (const level of ['error', 'warn'])
+  console[level] = (...args) => consoleMessages.push(format(...args));
+
 beforeEach(async () => {
+  // A real server's responses arrive at any time, so act() can't wrap them.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  network.fault = null;
+  Linking.getInitialURL.mockResolvedValue(null);
   phone.reset();
   phone.setAppState('active');
   await AsyncStorage.clear();
   jest.clearAllMocks();
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  expect(consoleMessages.splice(0)).toEqual([]);
 });

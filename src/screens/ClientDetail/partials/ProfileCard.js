@@ -8,7 +8,7 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {weekOn} from '../../../../domain/schedule.js';
 import {radius, space} from '../../../assets/styles/index.js';
 import {
@@ -23,6 +23,7 @@ import {
 } from '../../../components/index.js';
 import {useStageCriteria} from '../../../components/StageCriteria/useStageCriteria.js';
 import {useFormat, useToday} from '../../../hooks/index.js';
+import {useDialler} from '../../../hooks/useDialler.js';
 import StageBars from './StageBars.js';
 import StageSheet from './StageSheet.js';
 
@@ -42,6 +43,7 @@ function OnsetTag({onsetKind, onsetDate, tz}) {
 
 function Details({client}) {
   const {t} = useTranslation();
+  const dialNumber = useDialler();
   const {goals, conditionTags, onsetDate, precautions, phone} = client;
   return (
     <Column grow gap="sm">
@@ -70,7 +72,7 @@ function Details({client}) {
             icon={mdiPhoneOutline}
             title={phone}
             label={t('clients.profile.call', {phone})}
-            onPress={() => Linking.openURL(`tel:${phone.replace(/\s/g, '')}`)}
+            onPress={() => dialNumber(phone)}
           />
         </Row>
       )}

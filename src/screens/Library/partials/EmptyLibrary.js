@@ -1,15 +1,17 @@
 import {mdiDumbbell, mdiPlus} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
-import {Button, Column, EmptyState} from '../../../components/index.js';
-import {usePageScroll} from '../../../components/layout/page.js';
+import {
+  Button,
+  Column,
+  EmptyState,
+  PageScroll,
+} from '../../../components/index.js';
 import StarterButton from '../../../components/StarterButton/index.js';
 
 export default function EmptyLibrary({onCreate, onRefresh}) {
   const {t} = useTranslation();
-  const scrolling = usePageScroll({onRefresh});
   return (
-    <ScrollView {...scrolling}>
+    <PageScroll onRefresh={onRefresh}>
       <EmptyState
         icon={mdiDumbbell}
         title={t('exercises.empty.title')}
@@ -24,6 +26,6 @@ export default function EmptyLibrary({onCreate, onRefresh}) {
           <StarterButton variant="outline" />
         </Column>
       </EmptyState>
-    </ScrollView>
+    </PageScroll>
   );
 }

@@ -1,13 +1,12 @@
-import {ScrollView} from 'react-native';
-import {usePageScroll} from '../../../components/layout/page.js';
+import {PageScroll} from '../../../components/index.js';
 import TemplateList from '../../../components/TemplateList/index.js';
 import {useListTemplatesQuery} from '../../../store/templates/api.js';
 
 export default function Templates({search}) {
-  const scrolling = usePageScroll({onRefresh: useListTemplatesQuery().refetch});
+  const {refetch} = useListTemplatesQuery();
   return (
-    <ScrollView {...scrolling}>
+    <PageScroll onRefresh={refetch}>
       <TemplateList search={search} />
-    </ScrollView>
+    </PageScroll>
   );
 }

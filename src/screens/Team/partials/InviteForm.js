@@ -35,6 +35,7 @@ export default function InviteForm() {
           autoComplete="off"
           label={t('teams.invites.email')}
           hint={t('teams.invites.emailHint')}
+          enterKeyHint="send"
           onSubmitEditing={form.submit}
         />
         <FormError form={form} />

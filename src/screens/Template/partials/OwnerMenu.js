@@ -34,7 +34,6 @@ function RenameSheet({template: {id, title}, onClose}) {
         form={form}
         name="title"
         label={t('templates.name')}
-        returnKeyType="done"
         onSubmitEditing={form.submit}
       />
     </Sheet>

@@ -1,12 +1,12 @@
 import {mdiPhone} from '@mdi/js';
 import uniqBy from 'lodash/uniqBy.js';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {dateIn} from '../../../../domain/dates.js';
 import {isHighPain} from '../../../../domain/pain.js';
 import {painfulLog} from '../../../../domain/today/plan.js';
 import {Button, Column, Notice, Text} from '../../../components/index.js';
-import {useNow, useToast, useUser} from '../../../hooks/index.js';
+import {useNow, useUser} from '../../../hooks/index.js';
+import {useDialler} from '../../../hooks/useDialler.js';
 
 const TOLD = {synced: 'sent', pending: 'notYet', refused: 'refused'};
 
@@ -18,16 +18,11 @@ function whetherTold({flag, pain, syncState}) {
 
 function UrgentHelp({careTeam}) {
   const {t} = useTranslation();
-  const toast = useToast();
+  const dialNumber = useDialler();
   const clinics = uniqBy(
     careTeam.filter(({clinicPhone}) => clinicPhone),
     'clinicPhone',
   );
-  // "+44 (0)20…" is dialled without its zero.
-  const call = (phone) =>
-    Linking.openURL(`tel:${phone.replace(/\(0\)|\s/g, '')}`).catch(() =>
-      toast.error({message: t('today.told.cannotCall', {phone})}),
-    );
 
   return (
     <>
@@ -41,7 +36,7 @@ function UrgentHelp({careTeam}) {
             icon={mdiPhone}
             title={phone}
             label={t('today.told.call', {phone})}
-            onPress={() => call(phone)}
+            onPress={() => dialNumber(phone)}
           />
         </Column>
       ))}

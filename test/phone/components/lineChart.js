@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Path} from 'react-native-svg';
-import {createPhoneDevice} from '../../phone/index.js';
-import LineChart from '../../src/components/LineChart/index.js';
-import {renderPart} from './support/renderPart.js';
+import {createPhoneDevice} from '../../../phone/index.js';
+import LineChart from '../../../src/components/LineChart/index.js';
+import {renderPart} from '../support/renderPart.js';
 
 // With an inset of 8 on each side, this width gives each of 10 days 20 points.
 const PLOT_SIZE = {width: 216, height: 112};

@@ -1,7 +1,11 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
-import {createPhoneDevice} from '../../phone/index.js';
-import App from '../../src/App.js';
-import {startAuthStandIn} from '../support/authStandIn.js';
+import {render, screen} from '@testing-library/react-native';
+import {createPhoneDevice} from '../../../phone/index.js';
+import App from '../../../src/App.js';
+import {startAuthStandIn} from '../../support/authStandIn.js';
+import {launchApp} from '../support/app.js';
+import {phone} from '../support/phone.js';
+import {fillField, pressButton} from '../support/steps.js';
+import {backend} from './servers.js';
 
 const EMAIL = 'sam@example.com';
 const INVITE = {
@@ -13,7 +17,10 @@ const INVITE = {
 const PASSKEY_OFFER = 'Sign in faster next time';
 
 let standIn;
-afterEach(() => standIn.close());
+afterEach(() => {
+  standIn?.close();
+  standIn = undefined;
+});
 
 async function renderApp(standInOptions) {
   standIn = await startAuthStandIn(standInOptions);
@@ -21,12 +28,6 @@ async function renderApp(standInOptions) {
   render(<App device={device} />);
   return device;
 }
-
-const pressButton = async (name) =>
-  fireEvent.press(await screen.findByRole('button', {name}));
-
-const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function requestCode() {
   await fillField('Email', EMAIL);
@@ -44,6 +45,20 @@ async function enterInviteCode() {
   await fillField('Invite code', INVITE.code);
   await pressButton('Continue');
 }
+
+test('an emailed code signs in to the production server and stores the token in the keychain', async () => {
+  const {email} = (await backend.runCommand('createSessions')).client.user;
+  await launchApp();
+  await fillField('Email', email);
+  await pressButton('Email me a code');
+  await screen.findByText('Check your email');
+  await fillField(
+    '6-digit code',
+    await backend.runCommand('getEmailedCode', email),
+  );
+  await screen.findByText('Your programme will appear here');
+  expect(phone.keychain.has('app.stepwell.token')).toBe(true);
+});
 
 test('an expired invite shows the invalid-invite message', async () => {
   await renderApp({

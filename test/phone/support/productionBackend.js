@@ -1,13 +1,14 @@
-// The child process of backend.js. It runs the production server, and answers
-// each IPC message `{command, args}` with that command's result.
+// A child process of backend.js: the production server, with an empty database.
 import {once} from 'node:events';
 import {createServer} from 'node:net';
 import {connect} from 'node:tls';
 import {dateIn} from '../../../domain/dates.js';
+import {picture} from '../../support/media.js';
 import {deploy} from '../../support/production.js';
-import {addProgramme, logOf} from '../../support/records.js';
+import {addExercise, addProgramme, logOf} from '../../support/records.js';
 import {startServer} from '../../support/server.js';
 import {say} from '../../support/sockets.js';
+import {serveCommands} from './ipcCommands.js';
 
 // This server writes the test's records into the database that both share.
 const server = await startServer();
@@ -45,6 +46,10 @@ const commands = {
     client = await server.addClient(pro);
     return {pro: await getSession(pro), client: await getSession(client)};
   },
+  getEmailedCode: (email) => release.inbox.codeFor(email),
+  getAsPro: (url) => pro.get(url),
+  createJpegBytes: async () => [...(await picture().jpeg().toBuffer())],
+  addExercise: (fields) => addExercise(pro, fields),
   sendMessageToClient: (text) => say(pro, client, text),
   publishProgramme: () =>
     addProgramme(pro, client, {
@@ -55,12 +60,12 @@ const commands = {
     client.post('/logs', logOf(programme, today, fields)),
 };
 
-process.on('message', async ({command, args}) =>
-  process.send(await commands[command](...args)),
-);
-process.on('disconnect', async () => {
-  tunnel.close();
-  await release.remove();
-  await server.stop();
+serveCommands({
+  url: `http://127.0.0.1:${tunnel.address().port}`,
+  commands,
+  async stop() {
+    tunnel.close();
+    await release.remove();
+    await server.stop();
+  },
 });
-process.send({url: `http://127.0.0.1:${tunnel.address().port}`});

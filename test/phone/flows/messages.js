@@ -1,46 +1,21 @@
-// The phone app against the production server, with an operator's PushGateway
-// handed to both: by PUSH_GATEWAY, and by createPhoneDevice({push}) as in index.js.
-import path from 'node:path';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {DeviceEventEmitter, Linking, Platform} from 'react-native';
 import {openSettings} from 'react-native-permissions';
-import {createPhoneDevice} from '../../phone/index.js';
-import {createPushGateway} from '../fixtures/push/phoneGateway.js';
-import {startPushRelay} from '../support/pushRelay.js';
-import {startBackend} from './support/backend.js';
-import {phone} from './support/phone.js';
-import {renderSignedIn} from './support/renderSignedIn.js';
+import {createPushGateway} from '../../fixtures/push/phoneGateway.js';
+import {launchApp} from '../support/app.js';
+import {phone} from '../support/phone.js';
+import {findButton, pressButton, pressControl} from '../support/steps.js';
+import {backend, relay} from './servers.js';
 
-let relay;
-let backend;
 let sessions;
 let push;
 
-beforeAll(async () => {
-  // A real server's events arrive at any time, so act() can't wrap them.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  relay = await startPushRelay();
-  backend = await startBackend({
-    PUSH_GATEWAY: path.join(__dirname, '../fixtures/push/serverGateway.js'),
-    PUSH_RELAY_URL: relay.url,
-  });
-});
 beforeEach(async () => {
   sessions = await backend.runCommand('createSessions');
   push = createPushGateway(relay.url);
 });
-afterAll(async () => {
-  await backend.stop();
-  await relay.close();
-});
 
-const findButton = (name) => screen.findByRole('button', {name});
-const pressButton = async (name) => fireEvent.press(await findButton(name));
-const pressTab = async (name) =>
-  fireEvent.press(await screen.findByRole('tab', {name}));
-
-const openApp = (session) =>
-  renderSignedIn(createPhoneDevice({push, serverUrl: backend.url}), session);
+const openApp = (session) => launchApp({session, push});
 
 async function waitForRegistration() {
   await waitFor(async () =>
@@ -49,13 +24,13 @@ async function waitForRegistration() {
 }
 
 async function openEmptyThread() {
-  await pressTab('Messages');
+  await pressControl('tab', 'Messages');
   await pressButton('Say hello');
   await screen.findByLabelText('Message');
 }
 
 test('an operator’s gateway delivers a banner that opens the thread', async () => {
-  openApp(sessions.client);
+  await openApp(sessions.client);
   await waitForRegistration();
   await backend.runCommand('sendMessageToClient', 'How is the knee?');
 
@@ -66,7 +41,7 @@ test('an operator’s gateway delivers a banner that opens the thread', async ()
 test('the open thread gets no banner', async () => {
   const onPush = jest.fn();
   push.onReceive(onPush);
-  openApp(sessions.client);
+  await openApp(sessions.client);
   await waitForRegistration();
   await openEmptyThread();
   await backend.runCommand('sendMessageToClient', 'How is the knee?');
@@ -77,7 +52,7 @@ test('the open thread gets no banner', async () => {
 });
 
 test('a programme banner opens Today from another screen', async () => {
-  openApp(sessions.client);
+  await openApp(sessions.client);
   await waitForRegistration();
   await openEmptyThread();
   await backend.runCommand('publishProgramme');
@@ -88,7 +63,7 @@ test('a programme banner opens Today from another screen', async () => {
 
 test('a pain banner opens the log', async () => {
   const programme = await backend.runCommand('publishProgramme');
-  openApp(sessions.pro);
+  await openApp(sessions.pro);
   await waitForRegistration();
   await backend.runCommand('logWorkout', programme, {
     pain: 8,
@@ -106,14 +81,14 @@ test('a push that launched the app opens its screen', async () => {
     handler({userId, link: `messages/${threadId}`, opened: true});
     return () => {};
   };
-  openApp(sessions.client);
+  await openApp(sessions.client);
 
   expect(await screen.findByText('How is the knee?')).toBeOnTheScreen();
 });
 
 test('with notifications denied, Today links to the phone’s settings', async () => {
   phone.permissions.notifications = 'blocked';
-  openApp(sessions.client);
+  await openApp(sessions.client);
 
   await screen.findByText('Notifications are off');
   await pressButton('Open settings');
@@ -126,7 +101,7 @@ test('with notifications denied, Today links to the phone’s settings', async (
 if (Platform.OS === 'ios') {
   test('with photos denied, a note replaces the attach button', async () => {
     phone.permissions.photos = 'blocked';
-    openApp(sessions.client);
+    await openApp(sessions.client);
     await openEmptyThread();
 
     await screen.findByText(/To send photos, allow Stepwell/);
@@ -134,9 +109,38 @@ if (Platform.OS === 'ios') {
   });
 }
 
+test.each([
+  ['camera', 'Take a photo'],
+  ['library', 'Choose a photo'],
+])(
+  'Acceptance 9: a photo from the %s reaches the professional',
+  async (source, menuTitle) => {
+    const content = Uint8Array.from(
+      await backend.runCommand('createJpegBytes'),
+    );
+    phone.nextFile = {name: 'knee.jpg', type: 'image/jpeg', content};
+    await openApp(sessions.client);
+    await openEmptyThread();
+    await pressButton('Add a photo');
+    await pressControl('menuitem', menuTitle);
+    if (source === 'camera') await pressButton('Take photo');
+    await findButton('Remove photo');
+    await pressButton('Send');
+    await screen.findByText(/· Sent/);
+
+    const {items: messages} = await backend.runCommand(
+      'getAsPro',
+      `/threads/${sessions.client.user.threadId}/messages`,
+    );
+    expect(messages).toMatchObject([
+      {imageUrl: expect.stringMatching(/^\/media\//)},
+    ]);
+  },
+);
+
 test('a sent URL opens in the phone’s browser', async () => {
   const url = 'https://example.com/knee';
-  openApp(sessions.client);
+  await openApp(sessions.client);
   await openEmptyThread();
   fireEvent.changeText(screen.getByLabelText('Message'), `Like ${url}?`);
   await pressButton('Send');
@@ -150,7 +154,7 @@ test('a sent URL opens in the phone’s browser', async () => {
 test('the record’s tab bar hides while the keyboard is open', async () => {
   const showEvent =
     Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-  openApp(sessions.pro);
+  await openApp(sessions.pro);
   await pressButton(/Sam Rivera/);
   await screen.findByRole('tab', {name: 'Programme'});
 
