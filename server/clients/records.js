@@ -52,15 +52,19 @@ export const attachAccount = (services, clientId, user) =>
     joinedAt: services.clock.now(),
   });
 
+/** Locks and returns the client's row. Throws 403 if it has been deleted. */
+export const lockRecord = ({db}, clientId) =>
+  db
+    .selectFrom('clients')
+    .selectAll()
+    .where('id', '=', clientId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(forbidden);
+
 /** Runs `change(services, client)` with the record locked, then tells open apps. */
 export const changeRecord = (outer, clientId, change) =>
   inTransaction(outer, async (services) => {
-    const client = await services.db
-      .selectFrom('clients')
-      .selectAll()
-      .where('id', '=', clientId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(forbidden);
+    const client = await lockRecord(services, clientId);
     const result = await change(services, client);
     await announceChange(services, clientId);
     return result;

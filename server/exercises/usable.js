@@ -14,9 +14,11 @@ export const usableBy = (proId) => `(
     join template_readers tr on tr.template_id = te.template_id
     where te.exercise_id = e.id and tr.pro_id = ${proId}))`;
 
+// In a transaction, the lock keeps them from being deleted before they are referenced.
 const findUsable = prepared(`
   select e.id, e.name, e.measure from exercises e
-  where e.id = any($1) and ${usableBy('$2')}`);
+  where e.id = any($1) and ${usableBy('$2')}
+  for key share`);
 
 /** These exercises by id, provided that the professional can use each. */
 export async function requireUsableExercises({db}, pro, ids) {

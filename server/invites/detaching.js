@@ -1,7 +1,7 @@
 import {DETACH_DAYS, mayDetach} from '../../domain/clients/invites.js';
 import {DETACHED} from '../../domain/clients/schema.js';
-import {withUserLock} from '../accounts/users.js';
 import {archiveClient} from '../clients/archiving.js';
+import {withCareTeamLock} from '../clients/careTeam.js';
 import {changeRecord, updateClient} from '../clients/records.js';
 import {conflict} from '../errors.js';
 import {recordErasedSessions} from '../privacy/erasedSessions.js';
@@ -34,7 +34,7 @@ const removeAccount = (outer, clientId) =>
  * wrong person entered stays behind in the archive, neither lost nor shown to them.
  */
 export const detachAccount = (outer, pro, clientId, person) =>
-  withUserLock(outer, pro, async (services) => {
+  withCareTeamLock(outer, clientId, async (services) => {
     const source = await removeAccount(services, clientId);
     const invite = await inviteClient(services, pro, person);
     await changeRecord(services, invite.clientId, async (_, target) => {

@@ -2,10 +2,11 @@
 // the record that the invite started is folded into it if they agree.
 import {MERGED} from '../../domain/clients/schema.js';
 import {archiveClient, restoreClient} from '../clients/archiving.js';
-import {listCareTeam} from '../clients/careTeam.js';
-import {changeRecord, deleteRecord} from '../clients/records.js';
+import {listCareTeam, withCareTeamLock} from '../clients/careTeam.js';
+import {deleteRecord, lockRecord} from '../clients/records.js';
 import {prepared} from '../database/prepared.js';
 import {forbidden} from '../errors.js';
+import {announceChange} from '../live/announce.js';
 import {revokeInvite} from './issuing.js';
 import {findLiveInvite, findLiveInvitesTo} from './queries.js';
 import {repostMessages, transferPreparedData} from './transfer.js';
@@ -41,15 +42,17 @@ async function mergeRecords(services, inviterId, source, target) {
   else await deleteRecord(services, source.id);
 }
 
-export const acceptSecondInvite = (outer, user, code) =>
-  changeRecord(outer, user.clientId, async (services, target) => {
-    const {clientId} = await requireOwnInvite(services, user, code);
-    await changeRecord(services, clientId, async (_, source) => {
-      // It may have been voided while this waited for the record.
-      const {proId} = await requireOwnInvite(services, user, code);
-      await mergeRecords(services, proId, source, target);
-    });
+export async function acceptSecondInvite(outer, user, code) {
+  const {clientId} = await requireOwnInvite(outer, user, code);
+  await withCareTeamLock(outer, clientId, async (services) => {
+    const target = await lockRecord(services, user.clientId);
+    const source = await lockRecord(services, clientId);
+    // It may have been voided while this waited for the locks.
+    const {proId} = await requireOwnInvite(services, user, code);
+    await mergeRecords(services, proId, source, target);
+    await announceChange(services, target.id);
   });
+}
 
 export async function declineSecondInvite(services, user, code) {
   const {clientId} = await requireOwnInvite(services, user, code);

@@ -17,6 +17,11 @@ async function retireClient(services, {clientId}) {
 
 const leaveCareTeam = (outer, proId, clientId) =>
   changeRecord(outer, clientId, async (services, {status}) => {
+    // First, because revokeAccess would pass the invite to a colleague.
+    await services.db
+      .deleteFrom('invites')
+      .where((row) => row.and({clientId, proId}))
+      .execute();
     await revokeAccess(services, proId, [clientId]);
     const colleagues = await listCareTeam(services, clientId);
     if (colleagues.length > 0) return;
@@ -30,8 +35,7 @@ const leaveCareTeam = (outer, proId, clientId) =>
 async function retirePro(services, pro) {
   const {db} = services;
   if (pro.teamId) await leaveTeam(services, pro);
-  for (const table of ['rules', 'invites'])
-    await db.deleteFrom(table).where('proId', '=', pro.id).execute();
+  await db.deleteFrom('rules').where('proId', '=', pro.id).execute();
   const caseload = await db
     .selectFrom('careTeam')
     .select('clientId')
