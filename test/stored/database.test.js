@@ -1,6 +1,7 @@
 // If these fail for a version that isn't released yet, run `npm run fixtures`.
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
+import sortBy from 'lodash/sortBy.js';
 import {callerOf} from '../../dev/server/people.js';
 import {createConnectedDevice} from '../app/support/connectedDevice.js';
 import {waitUntil} from '../support/waitUntil.js';
@@ -10,10 +11,16 @@ import {openApp} from './support/app.js';
 import {restoreDevice} from './support/deviceDump.js';
 import {listVersions, readFixture} from './support/fixtureFiles.js';
 
+// Some routes leave the order of a list to PostgreSQL, and the app sorts it.
+function sortLists(key, value) {
+  if (!Array.isArray(value)) return value;
+  return key.endsWith('Ids') ? value.toSorted() : sortBy(value, 'id');
+}
+
 const parseResponse = ({status, sha256, json = 'null'}) => ({
   status,
   sha256,
-  body: JSON.parse(json),
+  body: JSON.parse(json, sortLists),
 });
 
 for (const version of listVersions()) {

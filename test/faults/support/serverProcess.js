@@ -13,7 +13,7 @@ export async function startServerProcess(site, env) {
     createInterface(child.stdout).on('line', (line) => {
       if (!ERROR_LINE.test(line)) return;
       const {msg, err} = JSON.parse(line);
-      errors.push(err?.message ?? msg);
+      errors.push(err?.code ?? err?.message ?? msg);
     });
     child.on('close', (exitCode) => {
       if (child.killed) return;
@@ -25,7 +25,7 @@ export async function startServerProcess(site, env) {
 
   await start();
   return {
-    /** The message of each error that it has logged. */
+    /** The code or message of each error that it has logged. */
     errors,
     getPort: () => current.port,
     kill: () => current.stop('SIGKILL'),
