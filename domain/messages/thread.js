@@ -33,3 +33,7 @@ export const readByOtherSide = (members, role) =>
 
 export const isUnreadFor = (user, {senderId, automated}) =>
   senderId !== user.id && (user.role === 'client' || !automated);
+
+/** The message that stands for a thread in a list. A later reminder doesn't hide an unread question. */
+export const getPreviewMessage = ({lastUnreadMessage, lastMessage}) =>
+  lastUnreadMessage ?? lastMessage;

@@ -22,6 +22,11 @@ export const messageAnswer = z.object({
     .nullable(),
 });
 
+const messagePreviewResponse = messageAnswer
+  .omit({id: true, threadId: true, clientMsgId: true, quote: true})
+  .nullable()
+  .describe('With the start of its text');
+
 export const threadSummaryAnswer = z.object({
   id: z.string(),
   clientId: z.string(),
@@ -29,10 +34,8 @@ export const threadSummaryAnswer = z.object({
   clientStatus: z.string(),
   memberIds: z.array(z.string()),
   unreadCount: z.number(),
-  lastMessage: messageAnswer
-    .omit({id: true, threadId: true, clientMsgId: true, quote: true})
-    .nullable()
-    .describe('With the start of its text'),
+  lastMessage: messagePreviewResponse,
+  lastUnreadMessage: messagePreviewResponse,
 });
 
 export const threadAnswer = threadSummaryAnswer.extend({

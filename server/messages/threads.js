@@ -3,7 +3,14 @@ import {dateIn} from '../../domain/dates.js';
 import {awayNoticeOn, PREVIEW_LENGTH} from '../../domain/messages/thread.js';
 import {shownName} from '../accounts/shownName.js';
 import {prepared} from '../database/prepared.js';
-import {unreadCount} from './unread.js';
+import {selectLastUnreadSeq, unreadCount} from './unread.js';
+
+const selectMessagePreview = (seq) => `(
+  select json_build_object(
+    'seq', m.seq, 'senderId', m.sender_id, 'senderName', ${shownName('m.sender_id')},
+    'text', left(m.text, ${PREVIEW_LENGTH}), 'imageUrl', m.image_url,
+    'automated', m.automated, 'sentAt', iso(m.sent_at))
+  from messages m where m.thread_id = t.id and m.seq = ${seq})`;
 
 // $1 is the user.
 const summaries = (role, condition) => `
@@ -12,14 +19,10 @@ const summaries = (role, condition) => `
       c.user_id || array(select pro_id from care_team where client_id = c.id), null
     ) as member_ids,
     ${unreadCount('t', '$1', role)} as unread_count,
-    case when m.seq is not null then json_build_object(
-      'seq', m.seq, 'senderId', m.sender_id, 'senderName', ${shownName('m.sender_id')},
-      'text', left(m.text, ${PREVIEW_LENGTH}), 'imageUrl', m.image_url,
-      'automated', m.automated, 'sentAt', iso(m.sent_at)) end as last_message
+    ${selectMessagePreview('t.last_seq')} as last_message,
+    ${selectMessagePreview(selectLastUnreadSeq('t', '$1', role))} as last_unread_message
   from clients c
   join threads t on t.client_id = c.id
-  left join lateral (
-    select * from messages where thread_id = t.id and seq = t.last_seq limit 1) m on true
   where ${condition}
   order by greatest(t.last_client_message_at, t.last_pro_message_at) desc nulls last, c.name`;
 

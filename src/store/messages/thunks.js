@@ -45,7 +45,10 @@ export const messageArrived = (user, message) => (dispatch) => {
     amendListed(message.threadId, (listed) =>
       ifNext(listed.lastMessage, () => {
         listed.lastMessage = message;
-        if (isUnreadFor(user, message)) listed.unreadCount += 1;
+        if (isUnreadFor(user, message)) {
+          listed.unreadCount += 1;
+          listed.lastUnreadMessage = message;
+        }
       }),
     ),
   );
@@ -65,7 +68,10 @@ export const readArrived =
     dispatch(
       amendListed(threadId, (listed) => {
         const readAll = upTo >= listed.lastMessage?.seq;
-        if (readAll) listed.unreadCount = 0;
+        if (readAll) {
+          listed.unreadCount = 0;
+          listed.lastUnreadMessage = null;
+        }
         return readAll;
       }),
     );

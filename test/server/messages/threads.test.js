@@ -47,6 +47,21 @@ test('the list puts the latest conversation first, with its last message and unr
   assert.deepEqual(items[0].memberIds, [client.id, pro.id]);
 });
 
+test('the list keeps an unread question that an automated message followed', async () => {
+  const {pro, client} = await pair();
+  await say(client, client, 'Can I swim?');
+  await postMessages(server.services, [
+    {
+      clientId: client.clientId,
+      senderId: pro.id,
+      text: 'Time to train',
+      automated: true,
+    },
+  ]);
+  const {items} = await pro.get('/threads');
+  assert.equal(items[0].lastUnreadMessage.text, 'Can I swim?');
+});
+
 test('pages lead back to the first message', async () => {
   const {pro, client, path} = await pair();
   await postMessages(

@@ -4,6 +4,7 @@ import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getPreviewMessage} from '../../../../domain/messages/thread.js';
 import {matcherFor} from '../../../../domain/search.js';
 import {EmptyState, List} from '../../../components/index.js';
 import ThreadRow from './ThreadRow.js';
@@ -42,7 +43,7 @@ export default function ThreadList({threads, search, header, onRefresh}) {
     );
     // Unread threads come first, so that automatic reminders can't displace them.
     const [unread, read] = partition(
-      orderBy(started, 'lastMessage.sentAt', 'desc'),
+      orderBy(started, (thread) => getPreviewMessage(thread).sentAt, 'desc'),
       'unreadCount',
     );
     return [

@@ -5,7 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {dateIn} from '../../../../domain/dates.js';
-import {PREVIEW_LENGTH} from '../../../../domain/messages/thread.js';
+import {
+  getPreviewMessage,
+  PREVIEW_LENGTH,
+} from '../../../../domain/messages/thread.js';
 import {DELETED_USER, firstNameOf} from '../../../../domain/names.js';
 import {
   Avatar,
@@ -27,7 +30,9 @@ import {selectTypist} from '../../../store/messages/slice.js';
 import {selectUnsent} from '../../../store/messages/unsent.js';
 
 /** `[words, tone]` for what is going on in the thread, or was said last. */
-function usePreview({id, clientName, lastMessage, unreadCount}, isOpen) {
+function usePreview(thread, isOpen) {
+  const {id, clientName, unreadCount} = thread;
+  const message = getPreviewMessage(thread);
   const {t} = useTranslation();
   const user = useUser();
   const [draft] = useDraft(getMessageDraftKey(id));
@@ -57,18 +62,16 @@ function usePreview({id, clientName, lastMessage, unreadCount}, isOpen) {
   if (stuck) return [line(t('messages.notSentShort'), stuck.payload), 'bad'];
   if (draft && !isOpen && !unreadCount)
     return [line(t('messages.draft'), draft), 'warning'];
-  if (!lastMessage) return [t('messages.sayHello'), 'link'];
-  return [
-    line(senderOf(lastMessage), lastMessage),
-    unreadCount ? 'ink' : 'muted',
-  ];
+  if (!message) return [t('messages.sayHello'), 'link'];
+  return [line(senderOf(message), message), unreadCount ? 'ink' : 'muted'];
 }
 
-function Latest({thread: {lastMessage, unreadCount: count}}) {
+function Latest({thread}) {
   const {t} = useTranslation();
   const {tz} = useUser();
   const format = useFormat();
-  const {sentAt} = lastMessage;
+  const count = thread.unreadCount;
+  const {sentAt} = getPreviewMessage(thread);
   const isToday = useToday() === dateIn(sentAt, tz);
   return (
     <Column gap="xs" style={styles.latest}>
