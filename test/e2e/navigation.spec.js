@@ -1,7 +1,7 @@
 import {SESSION_COOKIE} from '../../server/accounts/sessionTransport.js';
 import {DESK, expect, test} from '../support/browser.js';
 import {addExercise} from '../support/records.js';
-import {press, proveAddress} from '../support/signInSteps.js';
+import {clickButton, proveAddress} from '../support/signInSteps.js';
 
 const nameField = (page) =>
   page.getByRole('textbox', {name: 'Name', exact: true});
@@ -15,12 +15,12 @@ test('a deep link survives signing in and a reload, and Back from it reaches its
   const {id} = await addExercise(pro);
   const page = await open(null, `exercises/${id}`);
   await proveAddress(page, server.inbox, pro.email);
-  await press(page, 'Not now');
+  await clickButton(page, 'Not now');
   await expect(nameField(page)).toHaveValue('Step-up');
 
   await page.reload();
   await expect(nameField(page)).toHaveValue('Step-up');
-  await press(page, 'Back');
+  await clickButton(page, 'Back');
   await expect(page).toHaveURL(/\/app\/library$/);
   await expect(page).toHaveTitle('Library · Stepwell');
 
@@ -37,11 +37,11 @@ test('unsaved work is asked about, on the browser’s Back and from the side rai
   const pro = await server.addPro();
   await addExercise(pro);
   const page = await open(pro, 'library', {viewport: DESK});
-  await press(page, /^Step-up/);
+  await clickButton(page, /^Step-up/);
   await nameField(page).fill('High step-up');
 
   await page.goBack();
-  await press(page, 'Keep editing');
+  await clickButton(page, 'Keep editing');
   await expect(page).toHaveURL(/\/app\/exercises\//);
 
   await tab(page, 'Settings').click();
@@ -52,7 +52,7 @@ test('unsaved work is asked about, on the browser’s Back and from the side rai
   await expect(nameField(page)).toHaveValue('High step-up');
 
   await tab(page, 'Settings').click();
-  await press(page, 'Discard');
+  await clickButton(page, 'Discard');
   await expect(page).toHaveURL(/\/app\/settings$/);
 });
 
@@ -70,7 +70,7 @@ test('a failed load shows the retry bar, and Retry mends it', async ({
   ).toBeVisible();
 
   await page.unrouteAll();
-  await press(page, 'Retry');
+  await clickButton(page, 'Retry');
   await expect(page.getByText('Step-up')).toBeVisible();
   await expect(page.getByRole('button', {name: 'Retry'})).toBeHidden();
 });
@@ -92,7 +92,7 @@ test('when another tab signs someone else in, this one drops the first user and 
       httpOnly: true,
     },
   ]);
-  await press(page, 'Save exercise');
+  await clickButton(page, 'Save exercise');
   await tab(page, 'Settings').click();
   await expect(page.getByText('Jonas Berg')).toBeVisible();
   expect((await second.get('/exercises')).items).toEqual([]);
