@@ -44,6 +44,11 @@ export const rulesAnswer = listOf(
 
 export const previewAnswer = z.object({
   reachedCount: z.number(),
+  hasDuplicate: z
+    .boolean()
+    .describe(
+      'Another rule of this type and setting reaches one of these clients',
+    ),
   nextRunAt: z.string(),
   nextRunCount: z.number(),
   upcomingCount: z.number(),

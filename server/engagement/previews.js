@@ -6,6 +6,7 @@ import {
   valuesFor,
 } from '../../domain/engagement/decide.js';
 import {nextMessage} from '../../domain/engagement/forecast.js';
+import {settingOf} from '../../domain/engagement/history.js';
 import {runAfter} from '../../domain/engagement/runs.js';
 import {effectByRule} from './events.js';
 import {addSchedules, selectClients, selectRules} from './facts.js';
@@ -77,8 +78,11 @@ export async function previewRule(services, pro, {id, ...fields}) {
   );
   const upcoming = upcomingOf(rule, pairs, now);
   const nextRunAt = runAfter(now);
+  const isDuplicate = (other) =>
+    other.id !== rule.id && settingOf(other) === settingOf(rule);
   return {
     reachedCount: pairs.length,
+    hasDuplicate: pairs.some(({rules}) => rules.some(isDuplicate)),
     nextRunAt,
     nextRunCount: upcoming.filter(({at}) => at === nextRunAt).length,
     upcomingCount: upcoming.length,

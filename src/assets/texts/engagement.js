@@ -55,6 +55,7 @@ export default {
     'Sent once in {{days}} days · {{logged}} logged within {{hours}} h',
   effect_other:
     'Sent {{count}} times in {{days}} days · {{logged}} logged within {{hours}} h',
+  theirTime: '{{when}} their time',
   next_one: 'Next: {{when}}, {{name}}',
   next_other: 'Next: {{day}}, {{count}} clients',
   stalled: {
@@ -98,9 +99,12 @@ export default {
     preview: 'Preview',
     example: {firstName: 'Alex', workout: 'your workout'},
     comingUp: 'Coming up, unless they log',
+    comingUp_streak_praise: 'Coming up',
+    comingUp_pain_check_in: 'Coming up, unless you write first',
     moreClients_one: 'And 1 more client',
     moreClients_other: 'And {{count}} more clients',
-    theirTime: '{{when}} their time',
+    duplicate:
+      'Another rule with this setting already reaches some or all of these clients. They get one message, from the older rule.',
     reachesNobody:
       'This rule reaches nobody yet. It starts for a client once their programme does.',
     nobodyDue_one:

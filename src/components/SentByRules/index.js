@@ -3,7 +3,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {outcomeOf} from '../../../domain/engagement/effect.js';
-import {useFormat, useNow} from '../../hooks/index.js';
+import {useNow} from '../../hooks/index.js';
+import {useClientTimeText} from '../../hooks/useClientTimeText.js';
 import {useSentByRulesInfiniteQuery} from '../../store/engagement/api.js';
 import {
   Button,
@@ -20,12 +21,12 @@ import AutomaticBubble from './AutomaticBubble.js';
 function SentRow({event}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat(event.tz);
+  const formatClientTime = useClientTimeText(event.tz);
   const outcome = outcomeOf(event, useNow());
   const [isOpen, setOpen] = useState(false);
   const heading = {
     title: event.clientName,
-    subtitle: `${t(`engagement.types.${event.type}.sent`)} · ${format.dayTime(event.firedAt, {midSentence: true})}`,
+    subtitle: `${t(`engagement.types.${event.type}.sent`)} · ${formatClientTime(event.firedAt, {midSentence: true})}`,
   };
 
   function openRecord() {

@@ -201,6 +201,15 @@ test('a preview says who is messaged at the next run, and saves nothing', async 
   assert.deepEqual((await pro.get('/rules')).items, []);
 });
 
+test('a preview reports a duplicate only for the same type and setting', async () => {
+  await pro.post('/rules', INACTIVITY);
+  const hasDuplicate = async (rule) =>
+    (await pro.post('/rules/preview', rule)).hasDuplicate;
+  assert.equal(await hasDuplicate(INACTIVITY), true);
+  assert.equal(await hasDuplicate({...INACTIVITY, thresholdDays: 5}), false);
+  assert.equal(await hasDuplicate({...STREAK, thresholdDays: 3}), false);
+});
+
 test('bad rules are refused with the reason', async () => {
   const outsider = await server.addClient(await server.addPro());
   const cases = [

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useFormat, useToast, useUser} from '../../../hooks/index.js';
+import {useClientTimeText} from '../../../hooks/useClientTimeText.js';
 import {useRuleWords} from '../../../hooks/useRuleWords.js';
 import {
   useClientRulesQuery,
@@ -17,11 +18,11 @@ import {
 function RuleRow({rule, tz}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat(tz);
+  const formatClientTime = useClientTimeText(tz);
   const isOwn = useUser().id === rule.proId;
   const {icon, when} = useRuleWords()(rule);
   const next = rule.next
-    ? `${t(`engagement.types.${rule.type}.sent`)} · ${format.dayTime(rule.next.at)}`
+    ? `${t(`engagement.types.${rule.type}.sent`)} · ${formatClientTime(rule.next.at)}`
     : t('engagement.ofClient.nothingDue');
 
   return (

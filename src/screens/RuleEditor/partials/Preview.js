@@ -1,6 +1,5 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {timeIn} from '../../../../domain/dates.js';
 import {
   fillTemplate,
   tidyTemplate,
@@ -16,23 +15,18 @@ import {
 } from '../../../components/index.js';
 import AutomaticBubble from '../../../components/SentByRules/AutomaticBubble.js';
 import {useFormat, useUser} from '../../../hooks/index.js';
+import {useClientTimeText} from '../../../hooks/useClientTimeText.js';
 import {usePreview} from './usePreview.js';
 
 function UpcomingRow({name, tz, at}) {
-  const {t} = useTranslation();
-  const when = useFormat(tz).dayTime(at);
-  const isElsewhere = timeIn(at, useUser().tz) !== timeIn(at, tz);
-  return (
-    <ListRow
-      title={name}
-      value={isElsewhere ? t('engagement.editor.theirTime', {when}) : when}
-    />
-  );
+  const formatClientTime = useClientTimeText(tz);
+  return <ListRow title={name} value={formatClientTime(at)} />;
 }
 
 function ComingUp({
   enabled,
   reachedCount,
+  hasDuplicate,
   nextRunAt,
   nextRunCount,
   upcoming,
@@ -44,6 +38,9 @@ function ComingUp({
 
   return (
     <>
+      {hasDuplicate && (
+        <Notice tone="warning" message={t('engagement.editor.duplicate')} />
+      )}
       <Card
         list={upcomingCount > 0}
         footer={more > 0 && t('engagement.editor.moreClients', {count: more})}
@@ -97,7 +94,9 @@ export default function Preview({form, ruleId}) {
         />
       </Section>
       {isComplete && (
-        <Section title={t('engagement.editor.comingUp')}>
+        <Section
+          title={t('engagement.editor.comingUp', {context: values.type})}
+        >
           <QueryState
             compact
             keepPrevious

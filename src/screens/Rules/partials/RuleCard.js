@@ -5,11 +5,13 @@ import {
 } from '../../../../domain/engagement/effect.js';
 import {Card, IconTile, ListRow, Switch} from '../../../components/index.js';
 import {useFormat, useToast} from '../../../hooks/index.js';
+import {useClientTimeText} from '../../../hooks/useClientTimeText.js';
 import {useRuleWords} from '../../../hooks/useRuleWords.js';
 import {useSaveRuleMutation} from '../../../store/engagement/api.js';
 
 function useStatus({enabled, effect, next}) {
   const {t} = useTranslation();
+  const formatClientTime = useClientTimeText(next?.tz);
   const format = useFormat(next?.tz);
   const period = {days: EFFECT_DAYS, hours: EFFECT_HOURS};
   const lines = [
@@ -19,7 +21,7 @@ function useStatus({enabled, effect, next}) {
       t('engagement.next', {
         count: next.count,
         name: next.name,
-        when: format.dayTime(next.at, {midSentence: true}),
+        when: formatClientTime(next.at, {midSentence: true}),
         day: format.day(next.at, {midSentence: true}),
       }),
     effect.sent > 0 &&
