@@ -38,6 +38,11 @@ async function runOn(url, statement) {
 
 function explain(url, error) {
   const {user} = new pg.Client(url);
+  if (!user) {
+    return new StartError(
+      'DATABASE_URL names no user: add one, as in postgres://me@host/stepwell_dev.',
+    );
+  }
   if (error.code === NO_SUCH_ROLE) {
     return new StartError(
       `PostgreSQL has no user “${user}”: run \`sudo -u postgres createuser --createdb ${user}\`.`,
