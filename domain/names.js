@@ -18,7 +18,7 @@ const dropHonorifics = (words) =>
     : words;
 
 /** "Mrs Edna Smith" gives "Edna". "Mrs Smith" has no given name, so it is returned whole. */
-export function firstNameOf(name) {
+export function getFirstName(name) {
   const words = getNameWords(name);
   const nameWords = dropHonorifics(words);
   return nameWords.length > 1 ? nameWords[0] : words.join(' ');

@@ -8,7 +8,7 @@
 //   firings             each rule's latest: {ruleId, type, setting, occasion, firedAt}
 // Before `decide`, it also needs lastProMessageAt, lastSoreReportAt and what `withSchedule` adds.
 import {addDays, dateIn, datesBetween, earliestOf} from '../dates.js';
-import {firstNameOf} from '../names.js';
+import {getFirstName} from '../names.js';
 import {breakOn, calendarOf} from '../schedule.js';
 import {countInactiveDays} from './history.js';
 import {fillTemplate} from './template.js';
@@ -72,7 +72,7 @@ function inWords(workouts) {
 
 /** What a template's variables stand for, with whatever the rule's type found. */
 export const valuesFor = (rule, client, now, {days, workouts}) => ({
-  firstName: firstNameOf(client.name),
+  firstName: getFirstName(client.name),
   proName: rule.proName,
   days: days ?? countInactiveDays(client, now),
   workout: inWords(workouts ?? nextWorkouts(client, now)),

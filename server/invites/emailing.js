@@ -1,7 +1,7 @@
 import {joinLink} from '../../domain/clients/invites.js';
 import {dateIn} from '../../domain/dates.js';
 import {formatDate} from '../../domain/dateText.js';
-import {firstNameOf} from '../../domain/names.js';
+import {getFirstName} from '../../domain/names.js';
 import {createToken, hashToken} from '../accounts/tokens.js';
 import {findUserByEmail} from '../accounts/users.js';
 import {conflict} from '../errors.js';
@@ -50,7 +50,7 @@ async function buildInviteEmail(services, invite) {
   const {how, ...ways} = await howToJoin(services, invite);
   return {
     subject: `${proName} has invited you to Stepwell`,
-    heading: `Hello ${firstNameOf(name)}`,
+    heading: `Hello ${getFirstName(name)}`,
     paragraphs: [
       `${clinicName ? `${proName} of ${clinicName}` : proName} has invited you to Stepwell, where you can follow your programme and keep in touch.`,
       how,

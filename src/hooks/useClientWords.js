@@ -11,7 +11,7 @@ import {
 } from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {dateIn} from '../../domain/dates.js';
-import {firstNameOf} from '../../domain/names.js';
+import {getFirstName} from '../../domain/names.js';
 import {useFormat} from './useFormat.js';
 
 const REASON_LOOKS = {
@@ -35,7 +35,7 @@ export function useClientWords({name, tz, adherence}) {
   function reason({type, at, date = at && dateIn(at, tz), ...details}) {
     const values = {
       ...details,
-      firstName: firstNameOf(name),
+      firstName: getFirstName(name),
       day: date && format.day(date, {midSentence: true}),
       moment: at && format.dayTime(at),
     };

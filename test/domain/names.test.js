@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {firstNameOf, getInitials} from '../../domain/names.js';
+import {getFirstName, getInitials} from '../../domain/names.js';
 
 const CASES = [
   ['Sam Rivera', 'Sam', 'SR'],
@@ -17,7 +17,7 @@ const CASES = [
 
 for (const [name, expectedFirstName, expectedInitials] of CASES) {
   test(`"${name}" is greeted as "${expectedFirstName}"`, () => {
-    assert.equal(firstNameOf(name), expectedFirstName);
+    assert.equal(getFirstName(name), expectedFirstName);
   });
 
   test(`"${name}" has the initials "${expectedInitials}"`, () => {

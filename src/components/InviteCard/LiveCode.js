@@ -2,7 +2,7 @@ import {mdiContentCopy, mdiEmailOutline, mdiShareVariantOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {joinLink} from '../../../domain/clients/invites.js';
-import {firstNameOf} from '../../../domain/names.js';
+import {getFirstName} from '../../../domain/names.js';
 import {makeStyles} from '../../assets/styles/index.js';
 import {useDevice, useFormat, useToast} from '../../hooks/index.js';
 import {useEmailInviteMutation} from '../../store/invites/api.js';
@@ -29,7 +29,7 @@ export default function LiveCode({invite}) {
   async function share() {
     const outcome = await device.shareText(
       t('invites.shareText', {
-        firstName: firstNameOf(name),
+        firstName: getFirstName(name),
         link: joinLink(device.serverUrl, {code}),
         date: format.date(expiresAt, 'long'),
         code,

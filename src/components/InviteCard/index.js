@@ -1,7 +1,7 @@
 import {mdiCancel, mdiPencilOutline} from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {firstNameOf} from '../../../domain/names.js';
+import {getFirstName} from '../../../domain/names.js';
 import {useConfirm, useNow} from '../../hooks/index.js';
 import {
   useReplaceInviteMutation,
@@ -59,7 +59,7 @@ export default function InviteCard({client}) {
         <Notice
           tone="warning"
           title={t(invite ? 'invites.expired' : 'invites.noCode')}
-          message={t('invites.needsCode', {firstName: firstNameOf(name)})}
+          message={t('invites.needsCode', {firstName: getFirstName(name)})}
           action={{
             title: t('invites.newCode'),
             onPress: () => replace({name, email}),

@@ -2,7 +2,7 @@ import {mdiPlus, mdiRuler} from '@mdi/js';
 import chunk from 'lodash/chunk.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {firstNameOf} from '../../../domain/names.js';
+import {getFirstName} from '../../../domain/names.js';
 import {useUser} from '../../hooks/index.js';
 import {useGetClientQuery} from '../../store/clients/api.js';
 import {useListMeasuresQuery} from '../../store/measures/api.js';
@@ -76,7 +76,7 @@ export default function MeasuresSection({clientId, ...chartProps}) {
                 icon={mdiRuler}
                 title={t('measures.empty.title')}
                 message={t('measures.empty.message', {
-                  name: firstNameOf(client.name),
+                  name: getFirstName(client.name),
                 })}
                 action={addAction}
               />

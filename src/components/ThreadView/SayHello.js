@@ -1,7 +1,7 @@
 import {mdiHandWaveOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {firstNameOf} from '../../../domain/names.js';
+import {getFirstName} from '../../../domain/names.js';
 import {space} from '../../assets/styles/index.js';
 import {useUser} from '../../hooks/index.js';
 import {EmptyState} from '../index.js';
@@ -12,7 +12,7 @@ export default function SayHello({thread, onStarted}) {
   const {t} = useTranslation();
   const {role} = useUser();
   const {hasDraftText, insertGreeting} = useGreeting(thread);
-  const name = firstNameOf(thread.clientName);
+  const name = getFirstName(thread.clientName);
 
   function startGreeting() {
     insertGreeting();

@@ -1,7 +1,7 @@
 import {mdiAccountClockOutline, mdiInformationOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {firstNameOf} from '../../../domain/names.js';
+import {getFirstName} from '../../../domain/names.js';
 import {space, tones, useColors} from '../../assets/styles/index.js';
 import {useUser} from '../../hooks/index.js';
 import {Button, Icon, Row, Text} from '../index.js';
@@ -39,7 +39,9 @@ export default function ThreadNotes({thread}) {
     return (
       thread.clientStatus === 'invited' && (
         <Note
-          text={t('messages.notJoined', {name: firstNameOf(thread.clientName)})}
+          text={t('messages.notJoined', {
+            name: getFirstName(thread.clientName),
+          })}
         />
       )
     );

@@ -2,7 +2,7 @@ import {lazy, Suspense} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {firstNameOf} from '../../../domain/names.js';
+import {getFirstName} from '../../../domain/names.js';
 import {space} from '../../assets/styles/index.js';
 import {selectTypist} from '../../store/messages/slice.js';
 import {Row, Text} from '../index.js';
@@ -24,7 +24,7 @@ export default function Typing({threadId}) {
         <TypingDots />
       </Suspense>
       <Text variant="small" tone="muted" numberOfLines={1} style={styles.words}>
-        {t('messages.typing', {name: firstNameOf(typist.name)})}
+        {t('messages.typing', {name: getFirstName(typist.name)})}
       </Text>
     </Row>
   );

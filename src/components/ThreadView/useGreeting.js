@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {firstNameOf} from '../../../domain/names.js';
+import {getFirstName} from '../../../domain/names.js';
 import {useUser} from '../../hooks/index.js';
 import {useMessageDraft} from './useMessageDraft.js';
 
@@ -9,7 +9,7 @@ export function useGreeting(thread) {
   const {role} = useUser();
   const [draft, updateDraft] = useMessageDraft(thread.id);
   const greeting = t(role === 'pro' ? 'messages.hello' : 'messages.helloTeam', {
-    name: firstNameOf(thread.clientName),
+    name: getFirstName(thread.clientName),
   });
   return {
     hasDraftText: draft.text !== '',

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {firstNameOf} from '../../../domain/names.js';
+import {getFirstName} from '../../../domain/names.js';
 import {QueryState, Screen, Skeleton, Text} from '../../components/index.js';
 import {useGetClientQuery} from '../../store/clients/api.js';
 import {useGetTeamQuery} from '../../store/teams/api.js';
@@ -15,7 +15,7 @@ function CareTeamDetails({client}) {
   return (
     <>
       <Text tone="muted">
-        {t('teams.careTeam.explained', {name: firstNameOf(client.name)})}
+        {t('teams.careTeam.explained', {name: getFirstName(client.name)})}
       </Text>
       <MemberList client={client} isWritable={isWritable} />
       {isWritable && (

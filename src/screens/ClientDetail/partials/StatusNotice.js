@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {erasureAt} from '../../../../domain/accounts/rules.js';
 import {isSuperseded} from '../../../../domain/clients/schema.js';
 import {addDays} from '../../../../domain/dates.js';
-import {firstNameOf} from '../../../../domain/names.js';
+import {getFirstName} from '../../../../domain/names.js';
 import {Notice} from '../../../components/index.js';
 import {
   useConfirm,
@@ -29,7 +29,7 @@ function Leaving({id, name, tz, deletionRequestedAt}) {
     <Notice
       tone="warning"
       icon={mdiDeleteClockOutline}
-      title={t('clients.leaving.title', {firstName: firstNameOf(name)})}
+      title={t('clients.leaving.title', {firstName: getFirstName(name)})}
       message={t('clients.leaving.message', {date})}
       action={{
         title: t('clients.leaving.export'),

@@ -2,7 +2,7 @@ import {mdiHandWaveOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {z} from '../../../../domain/fields.js';
-import {firstNameOf} from '../../../../domain/names.js';
+import {getFirstName} from '../../../../domain/names.js';
 import {Button, FormError, Text} from '../../../components/index.js';
 import SignInPage from '../../../components/SignInPage/index.js';
 import {useForm} from '../../../hooks/index.js';
@@ -23,7 +23,7 @@ export default function AcceptLink({invite}) {
   return (
     <SignInPage
       icon={mdiHandWaveOutline}
-      title={t('accounts.join.link.title', {name: firstNameOf(invite.name)})}
+      title={t('accounts.join.link.title', {name: getFirstName(invite.name)})}
       intro={t('accounts.join.link.intro')}
       onRetry={form.retry}
     >

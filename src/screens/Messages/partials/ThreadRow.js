@@ -9,7 +9,7 @@ import {
   getPreviewMessage,
   PREVIEW_LENGTH,
 } from '../../../../domain/messages/thread.js';
-import {DELETED_USER, firstNameOf} from '../../../../domain/names.js';
+import {DELETED_USER, getFirstName} from '../../../../domain/names.js';
 import {
   Avatar,
   Badge,
@@ -54,11 +54,11 @@ function usePreview(thread, isOpen) {
     if (automated) return t('messages.automatic');
     if (senderId === user.id) return t('messages.you');
     if (senderName === DELETED_USER) return senderName;
-    return senderName === clientName ? '' : firstNameOf(senderName);
+    return senderName === clientName ? '' : getFirstName(senderName);
   }
 
   if (typist)
-    return [t('messages.typing', {name: firstNameOf(typist.name)}), 'link'];
+    return [t('messages.typing', {name: getFirstName(typist.name)}), 'link'];
   if (stuck) return [line(t('messages.notSentShort'), stuck.payload), 'bad'];
   if (draft && !isOpen && !unreadCount)
     return [line(t('messages.draft'), draft), 'warning'];

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {firstNameOf} from '../../../../domain/names.js';
+import {getFirstName} from '../../../../domain/names.js';
 import {Button, ButtonRow, Sheet, Text} from '../../../components/index.js';
 
 /** Unsaved work can stay on the device, so leaving has three answers. */
@@ -32,7 +32,7 @@ export default function LeaveQuestion({work}) {
   return (
     <Sheet title={t('programmes.leave.title')} onClose={stay}>
       <Text tone="muted">
-        {t('programmes.leave.message', {name: firstNameOf(work.client.name)})}
+        {t('programmes.leave.message', {name: getFirstName(work.client.name)})}
       </Text>
       <Button title={t('common.leave.cancel')} onPress={stay} />
       <ButtonRow>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {firstNameOf} from '../../../../domain/names.js';
+import {getFirstName} from '../../../../domain/names.js';
 import {lastDayOf} from '../../../../domain/schedule.js';
 import {Notice} from '../../../components/index.js';
 import {useFormat} from '../../../hooks/index.js';
@@ -27,7 +27,7 @@ export default function Effect({
   }).flatMap(([name, applies]) =>
     applies
       ? t(`programmes.effect.${name}`, {
-          name: firstNameOf(client.name),
+          name: getFirstName(client.name),
           date: format.date(plan.startDate),
           lastDay: format.date(lastDayOf(plan)),
           count: client.logCount,

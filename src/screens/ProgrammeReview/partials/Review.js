@@ -2,7 +2,7 @@ import {mdiCheckCircleOutline} from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {firstNameOf} from '../../../../domain/names.js';
+import {getFirstName} from '../../../../domain/names.js';
 import {
   Button,
   Card,
@@ -38,7 +38,7 @@ export default function Review({work, onClose}) {
 
   const canWait = plan.startDate > today && !isLive;
   const waits = canWait && wantsToWait;
-  const name = firstNameOf(client.name);
+  const name = getFirstName(client.name);
   const version =
     saved && !isUnsaved ? saved.version : (saved?.version ?? 0) + 1;
   const values = {name, version, date: format.date(plan.startDate)};

@@ -9,7 +9,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {timeIn} from '../../../../domain/dates.js';
-import {firstNameOf} from '../../../../domain/names.js';
+import {getFirstName} from '../../../../domain/names.js';
 import {covers, weekOn} from '../../../../domain/schedule.js';
 import {makeStyles} from '../../../assets/styles/index.js';
 import {Icon, ProgressRing, Text} from '../../../components/index.js';
@@ -103,7 +103,7 @@ export default function Hero({plan, day, today}) {
           align="center"
           heading={wide ? 2 : 1}
         >
-          {t(`today.greeting.${partOfDay(time)}`, {name: firstNameOf(name)})}
+          {t(`today.greeting.${partOfDay(time)}`, {name: getFirstName(name)})}
         </Text>
         <Text tone="onPrimary" align="center">
           {standing.filter(Boolean).join(' · ')}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {firstNameOf} from '../../../../domain/names.js';
+import {getFirstName} from '../../../../domain/names.js';
 import {makeStyles} from '../../../assets/styles/index.js';
 import {Row, Text} from '../../../components/index.js';
 import {useFormat} from '../../../hooks/index.js';
@@ -15,7 +15,7 @@ export default function ExerciseGuide({exercise, authorName}) {
   const dose = format.plainDose(exercise);
   const amounts = format.plainDose({...exercise, resistance: null, side: null});
   const from = authorName
-    ? t('today.player.from', {name: firstNameOf(authorName)})
+    ? t('today.player.from', {name: getFirstName(authorName)})
     : t('today.player.fromTeam');
   const spoken = [
     name,

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {firstNameOf} from '../../../../../domain/names.js';
+import {getFirstName} from '../../../../../domain/names.js';
 import {
   Button,
   Card,
@@ -48,7 +48,7 @@ function SummaryCard({summary, client}) {
       {comments.length > 0 && (
         <CommentList
           comments={comments.slice(0, maxRowCount)}
-          firstName={firstNameOf(client.name)}
+          firstName={getFirstName(client.name)}
           tz={client.tz}
         />
       )}

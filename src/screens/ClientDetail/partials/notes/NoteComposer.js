@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import uuid from 'react-native-uuid';
-import {firstNameOf} from '../../../../../domain/names.js';
+import {getFirstName} from '../../../../../domain/names.js';
 import {noteSchema} from '../../../../../domain/notes/schema.js';
 import {Button, Card, Tag} from '../../../../components/index.js';
 import {useDraft, useForm, useToast, useUser} from '../../../../hooks/index.js';
@@ -41,7 +41,7 @@ export default function NoteComposer({client}) {
         label={t('notes.composer.label')}
         placeholder={t('notes.composer.placeholder')}
         hint={t(`notes.composer.visibility.${teamId ? 'team' : 'private'}`, {
-          name: firstNameOf(client.name),
+          name: getFirstName(client.name),
         })}
         onChange={storeDraft}
       />

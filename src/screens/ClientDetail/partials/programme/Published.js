@@ -2,7 +2,7 @@ import {mdiHistory, mdiPencilOutline} from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {firstNameOf} from '../../../../../domain/names.js';
+import {getFirstName} from '../../../../../domain/names.js';
 import {lastDayOf, weekOn} from '../../../../../domain/schedule.js';
 import {space} from '../../../../assets/styles/index.js';
 import {useDraft, useFormat, useToday} from '../../../../hooks/index.js';
@@ -57,7 +57,7 @@ function NewerWork({
       <Notice
         message={t('history.card.newerDraft', {
           version,
-          name: firstNameOf(client.name),
+          name: getFirstName(client.name),
         })}
       />
     )

@@ -8,7 +8,7 @@ import {
 } from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {firstNameOf} from '../../../../../domain/names.js';
+import {getFirstName} from '../../../../../domain/names.js';
 import {
   Button,
   Card,
@@ -64,7 +64,7 @@ export default function WaysToStart({client, published, isFirst, onStart}) {
             icon={mdiCalendarPlusOutline}
             title={t('history.card.none')}
             message={t('history.card.noneMessage', {
-              name: firstNameOf(client.name),
+              name: getFirstName(client.name),
             })}
           />
           <Button {...fromScratch} title={t('history.card.build')} />
