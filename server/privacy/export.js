@@ -1,6 +1,8 @@
+import {buffer} from 'node:stream/consumers';
 import {ZipArchive} from 'archiver';
 import {CompiledQuery} from 'kysely';
 import {fileOf} from '../media/folder.js';
+import {streamLogsCsv} from '../progress/csv.js';
 import {rateLimit} from '../rateLimits.js';
 import {ACCOUNT, PRACTICE, RECORD, RECORD_NOTES} from './exportContents.js';
 
@@ -16,6 +18,9 @@ const READ_ME = `Records from Stepwell
 Each .json file lists one kind of record, and opens in a text editor or a web
 browser. Times are in UTC and loads are in kilograms. Photos and videos are in
 the media folder, under the names that the records give them.
+
+A client's own download also has logs.csv: each set of each workout, for a
+spreadsheet, in the client's time zone.
 
 These files may hold health information, so keep them somewhere safe.
 `;
@@ -36,14 +41,15 @@ async function readFiles({db}, queries, ...parameters) {
   return files;
 }
 
-/** A stream of these files' rows, and of the uploads that they name. */
-async function zipOf(services, files) {
+/** A zip stream of the rows in `files`, the uploads that they name and, if given, `logsCsv`. */
+async function createZip(services, files, logsCsv) {
   const {log} = services;
   const zip = new ZipArchive();
   zip.on('warning', (err) =>
     log.error({err}, 'A file is missing from MEDIA_DIR'),
   );
   zip.append(READ_ME, {name: 'README.txt'});
+  if (logsCsv) zip.append(logsCsv, {name: 'logs.csv'});
 
   const urls = new Set();
   for (const [name, rows] of Object.entries(files)) {
@@ -58,19 +64,26 @@ async function zipOf(services, files) {
   return zip;
 }
 
+// Buffered, so that a failed query fails the request before the zip starts.
+const readLogsCsv = async (services, client, {units}) =>
+  buffer(await streamLogsCsv(services, client, {units, decimal: 'point'}));
+
 export async function exportOwnData(services, user) {
   await downloads.spend(services, user.id);
-  return zipOf(services, {
-    ...(await readFiles(services, ACCOUNT, user.id)),
-    ...(user.role === 'pro'
-      ? await readFiles(services, PRACTICE, user.id)
-      : await readFiles(services, RECORD, user.clientId)),
-  });
+  const accountFiles = await readFiles(services, ACCOUNT, user.id);
+  if (user.role === 'pro') {
+    const practiceFiles = await readFiles(services, PRACTICE, user.id);
+    return createZip(services, {...accountFiles, ...practiceFiles});
+  }
+  const client = {id: user.clientId, tz: user.tz};
+  const recordFiles = await readFiles(services, RECORD, client.id);
+  const logsCsv = await readLogsCsv(services, client, user);
+  return createZip(services, {...accountFiles, ...recordFiles}, logsCsv);
 }
 
 export async function exportRecord(services, pro, clientId) {
   await downloads.spend(services, pro.id);
-  return zipOf(services, {
+  return createZip(services, {
     ...(await readFiles(services, RECORD, clientId)),
     ...(await readFiles(services, RECORD_NOTES, clientId, pro.id)),
   });

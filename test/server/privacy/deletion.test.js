@@ -8,7 +8,8 @@ import {
   PRO_MARK,
   useEveryFeature,
 } from '../../support/everyFeature.js';
-import {startServer, uniqueEmail} from '../../support/server.js';
+import {addProgramme, logOf} from '../../support/records.js';
+import {MONDAY, startServer, uniqueEmail} from '../../support/server.js';
 import {emailedCode, otherThan} from '../../support/signIn.js';
 import {connect, say} from '../../support/sockets.js';
 
@@ -143,4 +144,15 @@ test('a download holds one’s own records and photos, and nothing that one may 
     pros.media,
     [photos.pro, exercise.mediaUrl, unused.mediaUrl].sort(),
   );
+});
+
+test('a client’s download has their logs as CSV, in their own units', async () => {
+  const pro = await server.addPro();
+  const client = await server.addClient(pro);
+  await client.patch('/me', {units: 'lb'});
+  await client.post('/logs', logOf(await addProgramme(pro, client), MONDAY));
+
+  const files = unzipSync(await client.get('/me/export'));
+
+  assert.match(strFromU8(files['logs.csv']), /"Step-up",,,1,10,,,17\.64,/);
 });
