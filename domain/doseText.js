@@ -31,8 +31,11 @@ export function durationText(seconds, {spelled = false} = {}) {
   return parts.join(' ');
 }
 
+export const isShownInKilometres = (metres) =>
+  metres >= 1000 && metres % 10 === 0;
+
 export const distanceText = (metres, style) =>
-  metres >= 1000 && metres % 10 === 0
+  isShownInKilometres(metres)
     ? `${numberText(metres / 1000, style)} km`
     : `${numberText(metres, style)} m`;
 

@@ -6,6 +6,7 @@
 //   rounds    for each target: {sets: [{reps, seconds, metres, loadKg, done}], reason}
 //   feedback  {effort, pain, comment}
 //   timer     {kind: 'rest' | 'hold' | 'set', endsAt, setIndex} or null
+//   holdCount the hold timers completed in the current set, if any
 import {addTime, timeBetween} from '../dates.js';
 import {MEASURE_FIELDS} from '../doses.js';
 import {entriesFor, isPartial} from './entries.js';
@@ -65,6 +66,7 @@ export const moveTo = (session, position) => ({
   position,
   cameFrom: session.position,
   timer: null,
+  holdCount: 0,
 });
 
 /** A new load carries on to the sets still to come that had the old one. */
@@ -128,7 +130,10 @@ export const secondsLeft = ({endsAt}, now) =>
 /** Ticks a set of the exercise on screen, and starts the rest before the next. */
 export function finishSet(session, setIndex, now) {
   const {position, about} = session;
-  const ticked = stopTimer(markSet(session, position, setIndex, true));
+  const ticked = {
+    ...stopTimer(markSet(session, position, setIndex, true)),
+    holdCount: 0,
+  };
   const seconds = about.targets[position].restSeconds;
   return seconds && ticked.rounds[position].sets.some(({done}) => !done)
     ? startTimer(ticked, {kind: 'rest', seconds}, now)
@@ -148,11 +153,18 @@ export function timerOnOffer({about, position, rounds}) {
   return holdSeconds ? {kind: 'hold', setIndex, seconds: holdSeconds} : null;
 }
 
-/** A timed set that ran to its end is done. */
-export const endTimer = (session) =>
-  session.timer?.kind === 'set'
-    ? finishSet(session, session.timer.setIndex, session.timer.endsAt)
-    : stopTimer(session);
+/** For a timer that reached zero: marks a timed set as done, or counts a hold. */
+export function endTimer(session) {
+  const {timer, holdCount = 0} = session;
+  switch (timer?.kind) {
+    case 'set':
+      return finishSet(session, timer.setIndex, timer.endsAt);
+    case 'hold':
+      return {...stopTimer(session), holdCount: holdCount + 1};
+    default:
+      return stopTimer(session);
+  }
+}
 
 export const isValidSet = (set) => setSchema.safeParse(set).success;
 

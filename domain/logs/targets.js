@@ -2,6 +2,9 @@ import {itemInWeek} from '../doses.js';
 import {roundTo} from '../numbers.js';
 import {nearestWeek} from '../schedule.js';
 
+// A doubled digit or a missed decimal point changes a value about tenfold.
+const LIKELY_TYPO_RATIO = 8;
+
 /** A workout's items as its version prescribes them for a date. */
 export const targetsOn = (version, workout, date) =>
   workout.items.map((item) => itemInWeek(item, nearestWeek(version, date)));
@@ -23,3 +26,9 @@ export function compareSet(entry, item) {
   if (gaps.some((gap) => gap < 0)) return 'under';
   return gaps.some((gap) => gap > 0) ? 'over' : 'met';
 }
+
+/** Whether any value in `set` is so far above its target that it was probably mistyped. */
+export const isLikelyTypo = (set, item) =>
+  Object.entries(setAsPrescribed(item)).some(
+    ([field, target]) => target > 0 && set[field] >= target * LIKELY_TYPO_RATIO,
+  );

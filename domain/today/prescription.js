@@ -32,6 +32,16 @@ export const publicationFor = ({publications}, date) =>
 export const prescriptionOn = (plan, workoutId, dueDate) =>
   prescriptionIn(plan, publicationFor(plan, dueDate), workoutId, dueDate);
 
+/** Whether a later publication now covers the date that this prescription was made for. */
+export function isSuperseded(plan, {programmeId, programmeVersion, dueDate}) {
+  const publication = publicationFor(plan, dueDate);
+  return (
+    publication !== undefined &&
+    (publication.programmeId !== programmeId ||
+      publication.version !== programmeVersion)
+  );
+}
+
 export const prescriptionOfLog = (
   plan,
   {programmeId, programmeVersion, workoutId, dueDate},

@@ -113,6 +113,29 @@ test('stepped, typed and added sets are logged as entered', async ({
   expect(entries.map(({reps}) => reps)).toEqual([11, 6, 10, 10]);
 });
 
+test('a distance prescribed in kilometres is entered in kilometres', async ({
+  server,
+  open,
+}) => {
+  const {client} = await addClientWithProgramme(server, {
+    items: [
+      {
+        exercise: {measure: 'distance'},
+        sets: 1,
+        targetReps: null,
+        targetMetres: 1500,
+      },
+    ],
+  });
+  const page = await open(client, 'today');
+  await startWorkout(page);
+  await getField(page, 'Kilometres').fill('1,2');
+  await finishWorkout(page);
+
+  const {entries} = await waitForLog(client);
+  expect(entries).toMatchObject([{metres: 1200}]);
+});
+
 test('text that is not a number blocks the next exercise and stays in its field', async ({
   server,
   open,

@@ -72,6 +72,21 @@ test('a version published in mid-workout does not change the workout in progress
   expect(log.entries).toHaveLength(3);
 });
 
+test('the player warns of a version published in mid-workout, and shows its changes', async ({
+  server,
+  open,
+}) => {
+  const {pro, client, programme} = await addClientWithProgramme(server);
+  const page = await open(client, 'today');
+  await startWorkout(page);
+  await getSetCheckbox(page, 1).check();
+
+  await pro.put(`/programmes/${programme.id}`, editOf(programme, {sets: 1}));
+  await expect(page.getByText(/updated after you started/)).toBeVisible();
+  await getButton(page, 'See changes').click();
+  await expect(page.getByRole('dialog')).toContainText('1 × 10');
+});
+
 test('a workout finished in two tabs keeps the pain score from each', async ({
   server,
   open,

@@ -61,6 +61,8 @@ export default {
 
   update: {
     message: 'Your programme was updated',
+    duringWorkout:
+      'Your programme was updated after you started. This workout still shows the earlier plan.',
     see: 'See changes',
     title: 'What changed',
     nothing: 'Nothing that is still to come has changed.',
@@ -79,6 +81,7 @@ export default {
   },
   told: {
     afterWorkout: 'Pain {{pain}} after {{name}}',
+    afterWorkout_earlier: 'Pain {{pain}} after {{name}} · {{day}}',
     sore: 'Too sore: pain {{pain}}',
     notYet:
       'Your care team hasn’t been told yet. We’ll send it as soon as there is a connection.',
@@ -131,6 +134,8 @@ export default {
     set: 'to go',
     offer_hold: 'Hold for {{time}}',
     offer_set: 'Set {{number}} · {{time}}',
+    holdsDone_one: '1 hold done',
+    holdsDone_other: '{{count}} holds done',
     start: 'Start timer',
     stop: 'Stop timer',
     stop_rest: 'End rest',

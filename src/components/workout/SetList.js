@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {MOST_SETS} from '../../../domain/logs/schema.js';
 import {
   addSet,
-  amountsOf,
   enterValue,
   isValidSet,
   markSet,
   removeLastSet,
 } from '../../../domain/logs/session.js';
+import {isLikelyTypo} from '../../../domain/logs/targets.js';
 import {Button, Card, Row} from '../index.js';
 import SetInputs from './SetInputs.js';
 import SetRow from './SetRow.js';
@@ -36,6 +36,10 @@ export default function SetList({
     sets.find((set) => !isValidSet(set)) ??
     sets[chosen] ??
     sets.find(({done}) => !done);
+  // A load carries on to later sets, so only the first match gets the warning.
+  const typoIndex = sets.findIndex(
+    (set) => isValidSet(set) && isLikelyTypo(set, item),
+  );
 
   function tick(set, index) {
     if (set.done) update(markSet, at, index, false);
@@ -67,12 +71,13 @@ export default function SetList({
           number={index + 1}
           open={set === openSet}
           lastTime={lastTime[index]}
+          hasLikelyTypo={index === typoIndex}
           onOpen={() => setChosen(index)}
           onTick={() => tick(set, index)}
         >
           <SetInputs
             set={set}
-            amounts={amountsOf(item)}
+            item={item}
             withLoad={withLoad}
             onChange={(field, value) =>
               update(enterValue, at, index, field, value)

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {isValidSet} from '../../../domain/logs/session.js';
 import {makeStyles} from '../../assets/styles/index.js';
 import {useFormat} from '../../hooks/index.js';
-import {IconButton, Row, Text, Touchable} from '../index.js';
+import {IconButton, Notice, Row, Text, Touchable} from '../index.js';
 
 function tickLook({done}, open) {
   if (done) return {icon: mdiCheckCircle, tone: 'good', size: 28};
@@ -18,6 +18,7 @@ export default function SetRow({
   number,
   open,
   lastTime,
+  hasLikelyTypo,
   onOpen,
   onTick,
   children,
@@ -64,6 +65,14 @@ export default function SetRow({
           {...tickLook(set, open)}
         />
       </Row>
+      {hasLikelyTypo && (
+        <Notice
+          role="status"
+          tone="warning"
+          message={t('logs.sets.likelyTypo')}
+          style={open ? styles.openWarning : styles.warning}
+        />
+      )}
     </View>
   );
 }
@@ -83,6 +92,8 @@ const useStyles = makeStyles(({colors, sizes, space}) => ({
     gap: space.sm + 2,
     padding: sizes.cardPadding,
   },
+  warning: {marginHorizontal: sizes.cardPadding, marginBottom: space.md},
+  openWarning: {marginTop: space.xs},
   values: {flex: 1},
   tick: {marginRight: space.xs},
   openTick: {flexGrow: 1, width: sizes.control, height: sizes.control},

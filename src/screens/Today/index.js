@@ -13,6 +13,7 @@ import {
 } from '../../components/index.js';
 import InviteConsent from './partials/InviteConsent.js';
 import NotificationPermissionBanner from '../../components/NotificationPermissionBanner/index.js';
+import ProgrammeNews from '../../components/ProgrammeNews/index.js';
 import WeekStrip from '../../components/WeekStrip/index.js';
 import RefusedWork from '../../components/workout/RefusedWork.js';
 import SoreButton from '../../components/workout/SoreButton.js';
@@ -20,7 +21,6 @@ import {useFormat, useToday, useWide} from '../../hooks/index.js';
 import {usePlan} from '../../hooks/usePlan.js';
 import Hero from './partials/Hero.js';
 import PainNotices from './partials/PainNotices.js';
-import ProgrammeNews from './partials/ProgrammeNews.js';
 import QuietDay from './partials/QuietDay.js';
 import {useScrollToPainNotice} from './partials/useScrollToPainNotice.js';
 import Workouts from './partials/Workouts.js';

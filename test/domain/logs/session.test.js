@@ -18,7 +18,7 @@ import {
   startSession,
   startTimer,
 } from '../../../domain/logs/session.js';
-import {compareSet} from '../../../domain/logs/targets.js';
+import {compareSet, isLikelyTypo} from '../../../domain/logs/targets.js';
 import {fromKg, toKg} from '../../../domain/numbers.js';
 import {holds} from '../../support/property.js';
 
@@ -148,4 +148,30 @@ test('a target typed back in pounds is met', () => {
       assert.equal(compareSet({reps: 9, loadKg: loadKg + 1}, item), 'under');
     }),
   );
+});
+
+const completeHold = (session) =>
+  endTimer(startTimer(session, {kind: 'hold', setIndex: 0, seconds: 5}, NOW));
+
+test('each hold timer that reaches zero is counted', () => {
+  assert.equal(completeHold(completeHold(sessionOf({}))).holdCount, 2);
+});
+
+test('the hold count restarts with the next set or exercise', () => {
+  const session = completeHold(sessionOf({}, {}));
+  assert.equal(finishSet(session, 0, NOW).holdCount, 0);
+  assert.equal(moveTo(session, 1).holdCount, 0);
+});
+
+test('an extra digit or a missed decimal point is a likely typo', () => {
+  const [item] = targetsOf({targetReps: 10, targetLoadKg: 2.5});
+  assert.equal(isLikelyTypo({reps: 88, loadKg: 2.5}, item), true);
+  assert.equal(isLikelyTypo({reps: 10, loadKg: 25}, item), true);
+});
+
+test('doing double, doing less or adding a load is not a likely typo', () => {
+  const [item] = targetsOf({targetReps: 10, targetLoadKg: 0});
+  assert.equal(isLikelyTypo({reps: 20, loadKg: 0}, item), false);
+  assert.equal(isLikelyTypo({reps: 1, loadKg: 0}, item), false);
+  assert.equal(isLikelyTypo({reps: 10, loadKg: 5}, item), false);
 });

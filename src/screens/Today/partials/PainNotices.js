@@ -5,7 +5,7 @@ import {dateIn} from '../../../../domain/dates.js';
 import {isHighPain} from '../../../../domain/pain.js';
 import {painfulLog} from '../../../../domain/today/plan.js';
 import {Button, Column, Notice, Text} from '../../../components/index.js';
-import {useNow, useUser} from '../../../hooks/index.js';
+import {useFormat, useNow, useUser} from '../../../hooks/index.js';
 import {useDialler} from '../../../hooks/useDialler.js';
 
 const TOLD = {synced: 'sent', pending: 'notYet', refused: 'refused'};
@@ -69,6 +69,7 @@ function PainNotice({title, report, careTeam}) {
 export default function PainNotices({plan, today}) {
   const {t} = useTranslation();
   const {tz} = useUser();
+  const format = useFormat();
   const {soreReport: sore, careTeam} = plan;
   const log = painfulLog(plan, useNow());
   const isSore =
@@ -82,6 +83,8 @@ export default function PainNotices({plan, today}) {
           title={t('today.told.afterWorkout', {
             pain: log.pain,
             name: log.workoutName,
+            context: log.dueDate === today ? undefined : 'earlier',
+            day: format.day(log.dueDate),
           })}
           report={log}
           careTeam={careTeam}

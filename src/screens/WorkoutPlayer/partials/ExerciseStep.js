@@ -8,9 +8,11 @@ import {
   moveTo,
   skipExercise,
 } from '../../../../domain/logs/session.js';
+import {isSuperseded} from '../../../../domain/today/prescription.js';
 import {radius, space} from '../../../assets/styles/index.js';
 import ExerciseMedia from '../../../components/ExerciseMedia/index.js';
 import {Button, Columns, Row, Screen} from '../../../components/index.js';
+import ProgrammeNews from '../../../components/ProgrammeNews/index.js';
 import SetList from '../../../components/workout/SetList.js';
 import {useDevice, useFormat, useToday, useWide} from '../../../hooks/index.js';
 import ExerciseGuide from './ExerciseGuide.js';
@@ -19,6 +21,7 @@ import StepBar from './StepBar.js';
 import Timer from './Timer.js';
 
 export default function ExerciseStep({
+  plan,
   entry: {session, update, whenValid},
   exercise,
   lastTime,
@@ -71,6 +74,15 @@ export default function ExerciseStep({
         </>
       }
     >
+      {isSuperseded(plan, about) && (
+        <ProgrammeNews
+          plan={plan}
+          today={today}
+          role="status"
+          tone="warning"
+          message={t('today.update.duringWorkout')}
+        />
+      )}
       <Columns>
         <>
           {wide && <ExerciseMedia exercise={exercise} style={styles.rounded} />}

@@ -27,6 +27,7 @@ export default function Player({plan, prescription}) {
   return (
     <ExerciseStep
       key={position}
+      plan={plan}
       entry={entry}
       exercise={{...exercise, ...item}}
       lastTime={lastTimeOf(plan, item, about.targets)}

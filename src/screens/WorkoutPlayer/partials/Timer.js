@@ -99,6 +99,11 @@ export default function Timer({session, update}) {
             time: formatCountdown(offer.seconds),
           })}
         </Text>
+        {session.holdCount > 0 && (
+          <Text variant="small" tone="link">
+            {t('today.timer.holdsDone', {count: session.holdCount})}
+          </Text>
+        )}
       </TimerBar>
     )
   );

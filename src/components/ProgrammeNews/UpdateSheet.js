@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {changesBetween} from '../../../../domain/programmes/changes.js';
-import {nearestWeek} from '../../../../domain/schedule.js';
-import {versionIn} from '../../../../domain/today/versions.js';
-import ChangeList from '../../../components/ChangeList/index.js';
-import {Column, Sheet, Text} from '../../../components/index.js';
-import {useFormat} from '../../../hooks/index.js';
+import {changesBetween} from '../../../domain/programmes/changes.js';
+import {nearestWeek} from '../../../domain/schedule.js';
+import {versionIn} from '../../../domain/today/versions.js';
+import ChangeList from '../ChangeList/index.js';
+import {Column, Sheet, Text} from '../index.js';
+import {useFormat} from '../../hooks/index.js';
 
 function Update({plan, before, after}) {
   const {t} = useTranslation();

@@ -2,15 +2,15 @@ import {mdiUpdate} from '@mdi/js';
 import {useNavigation} from '@react-navigation/native';
 import {lazy, Suspense, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {recentSince} from '../../../../domain/schedule.js';
-import {recentUpdates, versionIn} from '../../../../domain/today/versions.js';
-import {Notice} from '../../../components/index.js';
+import {recentSince} from '../../../domain/schedule.js';
+import {recentUpdates, versionIn} from '../../../domain/today/versions.js';
+import {Notice} from '../index.js';
 
 // The change list depends on zod, which Today's first load doesn't otherwise need.
 const UpdateSheet = lazy(() => import('./UpdateSheet.js'));
 
-/** For a week after a programme is updated or replaced, says so. */
-export default function ProgrammeNews({plan, today}) {
+/** For a week after a programme is updated or replaced, says so. Other props override the Notice's. */
+export default function ProgrammeNews({plan, today, ...noticeProps}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [open, setOpen] = useState(false);
@@ -25,6 +25,7 @@ export default function ProgrammeNews({plan, today}) {
       icon={mdiUpdate}
       message={message}
       action={{title, onPress}}
+      {...noticeProps}
     />
   );
 
