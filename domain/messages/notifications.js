@@ -4,7 +4,7 @@ import {addDays, dateIn, instantAt, MINUTE, timeIn} from '../dates.js';
 
 export const EMAIL_AFTER = 15 * MINUTE;
 
-export const DEFAULT_SETTINGS = {
+const DEFAULT_SETTINGS = {
   push: true,
   email: true,
   messages: true,
