@@ -12,14 +12,15 @@ export function startTicks(cluster, intervalMs) {
   return () => clearInterval(timer);
 }
 
-/** Backdates job locks, retry delays and push claims by 15 minutes, in place of waiting. */
+/** In place of waiting: makes retries due, ends push claims, and makes job locks 15 minutes old. */
 export async function backdateJobs(cluster) {
   await cluster.queryRows(`
     update graphile_worker._private_jobs
-    set locked_at = locked_at - interval '15 minutes', run_at = run_at - interval '15 minutes'
+    set run_at = least(run_at, now()),
+      locked_at = case when locked_at is not null then now() - interval '15 minutes' end
     where id in (select id from graphile_worker._private_jobs for update skip locked)`);
   await cluster.queryRows(`
-    update notifications set claimed_until = claimed_until - interval '15 minutes'
+    update notifications set claimed_until = now()
     where id in (
       select id from notifications where claimed_until is not null for update skip locked)`);
 }
