@@ -108,14 +108,3 @@ export function quietUntil(now, tz, quietHours) {
   // In the hour that a clock change repeats, they may have ended already.
   return end > now ? end : null;
 }
-
-// A check-in that counts whole days falls due in the client's midnight run.
-const MIDNIGHT_RUN_END = '00:15';
-const MORNING_PUSH_TIME = '08:00';
-
-/** The instant until which a push is deferred, or null if it can be sent now. */
-export function getPushDeferral({kind, tz, quietHours}, now) {
-  if (kind === 'reminder' && timeIn(now, tz) < MIDNIGHT_RUN_END)
-    return instantAt(dateIn(now, tz), MORNING_PUSH_TIME, tz);
-  return quietUntil(now, tz, quietHours);
-}

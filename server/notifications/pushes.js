@@ -2,7 +2,7 @@
 // whatever a failure or a crash interrupts is found by a later run.
 import pTimeout from 'p-timeout';
 import {
-  getPushDeferral,
+  quietUntil,
   wants,
   withDefaults,
   wordingOf,
@@ -50,10 +50,7 @@ async function tryPush(services, notification) {
     (notification.pushHeld && !notification.unread);
   if (!push || isStale || !wants(settings, 'push', kind)) return {};
   try {
-    const heldUntil = getPushDeferral(
-      {kind, tz, quietHours: settings.quietHours},
-      clock.now(),
-    );
+    const heldUntil = quietUntil(clock.now(), tz, settings.quietHours);
     if (heldUntil) return {held: true, pushAt: heldUntil};
 
     const {title, body, link} = wordingOf(notification);

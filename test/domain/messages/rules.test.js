@@ -3,10 +3,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import range from 'lodash/range.js';
 import {addTime, HOUR, MINUTE, timeBetween} from '../../../domain/dates.js';
-import {
-  getPushDeferral,
-  quietUntil,
-} from '../../../domain/messages/notifications.js';
+import {quietUntil} from '../../../domain/messages/notifications.js';
 import {mergeMessages} from '../../../domain/messages/thread.js';
 import {holds} from '../../support/property.js';
 
@@ -73,23 +70,4 @@ test('however messages arrive, those shown run unbroken down from the newest', (
       );
     }),
   );
-});
-
-const BERLIN_MIDNIGHT = '2027-03-01T23:00:05.000Z';
-
-test('an automatic message in the midnight run defers its push to 08:00', () => {
-  const notification = {
-    kind: 'reminder',
-    tz: 'Europe/Berlin',
-    quietHours: null,
-  };
-  assert.equal(
-    getPushDeferral(notification, BERLIN_MIDNIGHT),
-    '2027-03-02T07:00:00.000Z',
-  );
-});
-
-test('a message written at midnight is pushed immediately', () => {
-  const notification = {kind: 'message', tz: 'Europe/Berlin', quietHours: null};
-  assert.equal(getPushDeferral(notification, BERLIN_MIDNIGHT), null);
 });
