@@ -79,18 +79,24 @@ export default function OverlayProvider({children}) {
         failed: true,
       });
     };
-    const confirm = (asked) =>
-      new Promise((resolve) => {
-        const onAnswer = (agreed) => {
-          setQuestion(null);
-          resolve(agreed);
-        };
-        setQuestion({...asked, onAnswer});
-      });
-    const clear = () => {
-      setNote(null);
+    let resolveOpenQuestion = null;
+    function answerQuestion(isConfirmed) {
       setQuestion(null);
-    };
+      resolveOpenQuestion?.(isConfirmed);
+      resolveOpenQuestion = null;
+    }
+    function confirm(options) {
+      // A question that is replaced counts as declined, so its caller isn't left waiting.
+      answerQuestion(false);
+      return new Promise((resolve) => {
+        resolveOpenQuestion = resolve;
+        setQuestion({...options, onAnswer: answerQuestion});
+      });
+    }
+    function clear() {
+      setNote(null);
+      answerQuestion(false);
+    }
     return {toast, confirm, clear};
   }, [t]);
 
