@@ -22,8 +22,8 @@ function getWaitStart(rule, client, now) {
     return null;
   return latestOf(
     getInactivityStart(client, now),
-    // A sore report already answers the question that a check-in would ask.
-    client.lastSoreReportAt,
+    // A sore report already explains a missed workout.
+    rule.onlyIfMissed ? client.lastSoreReportAt : null,
     firedAt && toTheMinute(firedAt),
   );
 }

@@ -53,8 +53,7 @@ test('a workout missed after the wait is followed up at 09:00 the next day', asy
   });
 });
 
-test('a sore report restarts the wait, but not the count in {days}', async () => {
-  await addProgramme(pro, client);
+async function addSoreReport() {
   server.clock.moveTo('2027-03-03T19:00:00.000Z');
   await client.post('/sore-reports', {
     id: randomUUID(),
@@ -62,8 +61,19 @@ test('a sore report restarts the wait, but not the count in {days}', async () =>
     pain: 5,
     reportedAt: '2027-03-03T18:00:00.000Z',
   });
-  assert.deepEqual(await previewCheckIn(), {
+}
+
+test('with onlyIfMissed, a sore report restarts the wait but not the count in {days}', async () => {
+  await addProgramme(pro, client);
+  await addSoreReport();
+  assert.deepEqual(await previewCheckIn({onlyIfMissed: true}), {
     at: '2027-03-06T18:00:00.000Z',
     text: '5 days',
   });
+});
+
+test('without onlyIfMissed, a sore report does not restart the wait', async () => {
+  await addProgramme(pro, client);
+  await addSoreReport();
+  assert.equal((await previewCheckIn()).text, '3 days');
 });
