@@ -14,13 +14,19 @@ const HERMESC = {
 
 const run = promisify(execFile);
 const {resolve} = createRequire(import.meta.url);
-const folderOf = (name) => path.dirname(resolve(`${name}/package.json`));
+const getPackageDirectory = (name) =>
+  path.dirname(resolve(`${name}/package.json`));
 
 /** Runs one of Expo's commands, 'cli' or 'autolinking', with no network. */
 export const runExpo = (command, args) =>
   run(
     process.execPath,
-    [path.join(folderOf('expo'), 'bin', command), ...args],
+    [
+      // A larger young generation cuts Babel's garbage collection time.
+      '--max-semi-space-size=128',
+      path.join(getPackageDirectory('expo'), 'bin', command),
+      ...args,
+    ],
     {
       cwd: path.dirname(import.meta.dirname),
       env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
@@ -28,24 +34,26 @@ export const runExpo = (command, args) =>
   );
 
 /** Bundles and compiles the app as a native release build would, with no SDK. */
-export async function buildBundle(platform, folder) {
-  const [script, sourceMap, bytecode] = ['js', 'js.map', 'hbc'].map((ending) =>
-    path.resolve(folder, `main.${ending}`),
+export async function buildBundle(platform, outputDirectory) {
+  const [script, sourceMap, bytecode] = ['js', 'js.map', 'hbc'].map(
+    (extension) => path.resolve(outputDirectory, `main.${extension}`),
   );
-  await mkdir(folder, {recursive: true});
+  await mkdir(outputDirectory, {recursive: true});
   await runExpo('cli', [
     'export:embed',
     ...['--platform', platform],
     ...['--entry-file', 'index.js'],
     ...['--dev', 'false'],
     ...['--minify', 'false'],
+    // The platforms build in parallel, and each extra worker loads Babel again.
+    ...['--max-workers', '1'],
     ...['--bundle-output', script],
     ...['--sourcemap-output', sourceMap],
-    ...['--assets-dest', path.resolve(folder)],
+    ...['--assets-dest', path.resolve(outputDirectory)],
   ]);
   await run(
     path.join(
-      folderOf('hermes-compiler'),
+      getPackageDirectory('hermes-compiler'),
       'hermesc',
       HERMESC[process.platform],
     ),

@@ -48,7 +48,7 @@ export default function Navigator({user, bookmark}) {
   usePreload(siteMap);
 
   const linking = {
-    prefixes: ['stepwell://', serverUrl],
+    prefixes: [serverUrl],
     config: siteMap.config,
     // After launch, the address at hand is the last user's and isn't followed.
     ...(initialState && {getInitialURL: () => null}),

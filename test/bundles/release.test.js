@@ -2,40 +2,49 @@ import assert from 'node:assert/strict';
 import {mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {test} from 'node:test';
+import {after, before, test} from 'node:test';
 import {buildBundle, PLATFORMS} from '../../scripts/phoneBundles.js';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
 const SERVER_URL = 'https://stepwell.test';
-
 process.env.EXPO_PUBLIC_SERVER_URL = SERVER_URL;
 
-for (const platform of PLATFORMS) {
-  test(`the ${platform} release bundle`, async (t) => {
-    const folder = await mkdtemp(path.join(tmpdir(), 'stepwell-bundle-'));
-    t.after(() => rm(folder, {recursive: true}));
-    const {script, sourceMap, bytecode} = await buildBundle(platform, folder);
+const outputDirectory = await mkdtemp(path.join(tmpdir(), 'stepwell-bundle-'));
+const bundles = {};
 
-    await t.test('compiles with Hermes', async () => {
-      assert.equal(
-        (await readFile(bytecode)).toString('hex', 0, 8),
-        HERMES_MAGIC,
+before(() =>
+  Promise.all(
+    PLATFORMS.map(async (platform) => {
+      bundles[platform] = await buildBundle(
+        platform,
+        path.join(outputDirectory, platform),
       );
-    });
+    }),
+  ),
+);
+after(() => rm(outputDirectory, {recursive: true}));
 
-    await t.test('names the server that it was built for', async () => {
-      assert.ok((await readFile(script, 'utf8')).includes(SERVER_URL));
-    });
+for (const platform of PLATFORMS) {
+  test(`the ${platform} release bundle compiles with Hermes`, async () => {
+    const bytecode = await readFile(bundles[platform].bytecode);
+    assert.equal(bytecode.toString('hex', 0, 8), HERMES_MAGIC);
+  });
 
-    await t.test(
-      'holds nothing from dev/, test/, server/ or web/',
-      async () => {
-        const {sources} = JSON.parse(await readFile(sourceMap, 'utf8'));
-        const from = (folders) =>
-          sources.filter((file) => folders.includes(file.split('/')[1]));
-        assert.ok(from(['src']).includes('/src/App.js'));
-        assert.deepEqual(from(['dev', 'test', 'bench', 'server', 'web']), []);
-      },
+  test(`the ${platform} release bundle contains EXPO_PUBLIC_SERVER_URL`, async () => {
+    const script = await readFile(bundles[platform].script, 'utf8');
+    assert.ok(script.includes(SERVER_URL));
+  });
+
+  test(`the ${platform} release bundle has no module from dev/, test/, bench/, server/ or web/`, async () => {
+    const {sources} = JSON.parse(
+      await readFile(bundles[platform].sourceMap, 'utf8'),
+    );
+    const listSourcesIn = (directories) =>
+      sources.filter((file) => directories.includes(file.split('/')[1]));
+    assert.ok(listSourcesIn(['src']).includes('/src/App.js'));
+    assert.deepEqual(
+      listSourcesIn(['dev', 'test', 'bench', 'server', 'web']),
+      [],
     );
   });
 }

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, space} from '../../assets/styles/index.js';
+import {useKeyboardVisible} from '../../hooks/useKeyboardVisible.js';
 import Button from '../common/Button.js';
 import Icon from '../common/Icon.js';
 import Text from '../common/Text.js';
@@ -12,6 +13,8 @@ const ABOVE_FOOTER = 88;
 export default function Toast({message, action, failed, atTop, onDone}) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  // The keyboard would cover a toast at the bottom.
+  const isAtTop = useKeyboardVisible() || atTop;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -26,7 +29,7 @@ export default function Toast({message, action, failed, atTop, onDone}) {
     <View
       style={[
         styles.place,
-        atTop ? {top: top + space.lg} : {bottom: bottom + ABOVE_FOOTER},
+        isAtTop ? {top: top + space.lg} : {bottom: bottom + ABOVE_FOOTER},
       ]}
     >
       <View role="alert" style={styles.toast}>

@@ -1,8 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {useState} from 'react';
-import {Modal, Platform} from 'react-native';
+import {Keyboard, Modal, Platform} from 'react-native';
 import {createPhoneDevice} from '../../../phone/index.js';
-import {Sheet} from '../../../src/components/index.js';
+import {Button, Sheet} from '../../../src/components/index.js';
+import {useToast} from '../../../src/hooks/index.js';
 import {renderPart} from '../support/renderPart.js';
 import {findButton, pressButton} from '../support/steps.js';
 
@@ -23,6 +24,20 @@ test('discarding closes both the question and its sheet', async () => {
   await pressButton('Close');
   await pressButton('Discard');
   await waitFor(() => expect(screen.queryAllByRole('heading')).toHaveLength(0));
+});
+
+function ToastButton() {
+  const toast = useToast();
+  return <Button title="Save" onPress={() => toast('Saved')} />;
+}
+
+test('a toast is at the top while the keyboard is open', async () => {
+  await renderPart(createPhoneDevice(), <ToastButton />);
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  await pressButton('Save');
+  await screen.findByText('Saved');
+  const toastFrame = screen.UNSAFE_getByProps({role: 'alert'}).parent;
+  expect(toastFrame).toHaveStyle({top: 16});
 });
 
 if (Platform.OS === 'android') {

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {DeviceEventEmitter, Linking, Platform} from 'react-native';
 import {openSettings} from 'react-native-permissions';
+import TypingDots from '../../../src/components/ThreadView/TypingDots.js';
 import {createPushGateway} from '../../fixtures/push/phoneGateway.js';
 import {launchApp} from '../support/app.js';
 import {phone} from '../support/phone.js';
@@ -137,6 +138,25 @@ test.each([
     ]);
   },
 );
+
+test('a received photo opens in the viewer', async () => {
+  await backend.runCommand('sendPhotoToClient');
+  const {client} = sessions;
+  await launchApp({session: client, path: `messages/${client.user.threadId}`});
+  await pressButton('Photo from Maya Chen');
+  expect(await findButton('Zoom in')).toBeOnTheScreen();
+});
+
+test('typing shows the animated dots', async () => {
+  await openApp(sessions.client);
+  await openEmptyThread();
+  await pressButton('Send');
+  await screen.findByText(/· Sent/);
+  await backend.runCommand('sendTypingToClient');
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByType(TypingDots)).toHaveLength(1),
+  );
+});
 
 test('a sent URL opens in the phone’s browser', async () => {
   const url = 'https://example.com/knee';

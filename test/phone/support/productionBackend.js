@@ -3,11 +3,11 @@ import {once} from 'node:events';
 import {createServer} from 'node:net';
 import {connect} from 'node:tls';
 import {dateIn} from '../../../domain/dates.js';
-import {picture} from '../../support/media.js';
+import {picture, uploadPhoto} from '../../support/media.js';
 import {deploy} from '../../support/production.js';
 import {addExercise, addProgramme, logOf} from '../../support/records.js';
 import {startServer} from '../../support/server.js';
-import {say} from '../../support/sockets.js';
+import {connect as connectSocket, say} from '../../support/sockets.js';
 import {serveCommands} from './ipcCommands.js';
 
 // This server writes the test's records into the database that both share.
@@ -51,6 +51,15 @@ const commands = {
   createJpegBytes: async () => [...(await picture().jpeg().toBuffer())],
   addExercise: (fields) => addExercise(pro, fields),
   sendMessageToClient: (text) => say(pro, client, text),
+  sendPhotoToClient: async () =>
+    say(pro, client, '', {imageUrl: await uploadPhoto(server, pro)}),
+  async sendTypingToClient() {
+    const {send, socket, next} = await connectSocket(server.url, pro);
+    send({type: 'typing', threadId: client.threadId});
+    send({type: 'ping'});
+    await next('pong');
+    socket.close();
+  },
   publishProgramme: () =>
     addProgramme(pro, client, {
       startDate: today,

@@ -1,6 +1,7 @@
 import {render, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 import App from '../../../src/App.js';
+import {OverlayHost} from '../../../src/components/overlays/OverlayProvider.js';
 import {NowProvider} from '../../../src/hooks/useNow.js';
 import StoreProvider from '../../../src/StoreProvider.js';
 
@@ -13,6 +14,7 @@ export async function renderPart(device, part) {
           <View testID="part">{part}</View>
         </StoreProvider>
       </NowProvider>
+      <OverlayHost />
     </device.Root>
   );
   render(<App device={{...device, Root}} />);

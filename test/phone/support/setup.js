@@ -56,7 +56,7 @@ jest.mock('react-native-passkey', () => mockOf('passkey'));
 jest.mock('react-native-video', () => mockOf('video'));
 jest.mock('react-native-vision-camera', () => mockOf('visionCamera'));
 
-// Hermes lacks these, so the app and its libraries must work without them.
+// Hermes doesn't reliably have these, so the app and its libraries must work without them.
 const HERMES_INTL = [
   'Collator',
   'DateTimeFormat',
