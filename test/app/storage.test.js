@@ -68,3 +68,29 @@ test('a draft that cannot be stored is reported, and stays on screen', async (t)
   assert.equal(onError.mock.callCount(), 1);
   assert.equal(drafts.get('note').length, 5_000_000);
 });
+
+function openTwoTabs(onError = assert.fail) {
+  const storage = createStorage(createStrings());
+  const openTab = () => createDrafts({storage, ownerId: 'sam', onError});
+  return {storage, firstTab: openTab(), secondTab: openTab()};
+}
+
+test('a refresh picks up a draft that another tab changed', async () => {
+  const {firstTab, secondTab} = openTwoTabs();
+  await firstTab.set('workout', {setCount: 1});
+  await secondTab.set('workout', {setCount: 7});
+
+  await firstTab.refresh();
+  assert.deepEqual(firstTab.get('workout'), {setCount: 7});
+});
+
+test('a refresh keeps a draft whose write failed', async (t) => {
+  const {storage, firstTab} = openTwoTabs(t.mock.fn());
+  t.mock.method(storage, 'write', () =>
+    Promise.reject(new Error('Disk is full')),
+  );
+  await firstTab.set('workout', {setCount: 7});
+
+  await firstTab.refresh();
+  assert.deepEqual(firstTab.get('workout'), {setCount: 7});
+});

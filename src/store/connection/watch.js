@@ -15,6 +15,7 @@ export const watchConnection = () => (dispatch, getState, services) =>
       dispatch(onFocus());
       dispatch(checkSession());
       services.outbox?.flush();
+      services.drafts?.refresh();
     };
     services.catchUp = catchUp;
 
