@@ -10,6 +10,18 @@ const tidy = (text) =>
 export const roundTo = (value, places) =>
   Math.round(value * 10 ** places) / 10 ** places;
 
+const ROUND_INCREMENT = 0.25;
+
+/** A value converted from another unit, such as 4.41 lb, steps to the next multiple of `step`. */
+export function addStep(value, step) {
+  const stepCount = roundTo(value / step, 6);
+  const isRound = Number.isInteger(value / ROUND_INCREMENT);
+  return roundTo(
+    isRound ? value + step : (Math.floor(stepCount) + 1) * step,
+    2,
+  );
+}
+
 /** Why typed text can't be read as a number, or null if it can (or is empty). */
 export function decimalProblem(text) {
   const typed = tidy(text);

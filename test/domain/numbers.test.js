@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {plainDose, setText, shortDose} from '../../domain/doseText.js';
 import {
+  addStep,
   decimalProblem,
   fromKg,
   parseDecimal,
@@ -64,4 +65,14 @@ test('doses read in short and in plain words', () => {
 
 test('a load of 0 is shown, not dropped', () => {
   assert.equal(setText({reps: 10, loadKg: 0}), '10 reps · 0 kg');
+});
+
+test('a round value moves by a whole step', () => {
+  assert.equal(addStep(65.5, 1), 66.5);
+  assert.equal(addStep(29, -5), 24);
+});
+
+test('a converted value steps to the nearest multiple in that direction', () => {
+  assert.equal(addStep(4.41, 1), 5);
+  assert.equal(addStep(4.41, -1), 4);
 });

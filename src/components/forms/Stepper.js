@@ -2,7 +2,7 @@ import {mdiMinus, mdiPlus} from '@mdi/js';
 import clamp from 'lodash/clamp.js';
 import {useTranslation} from 'react-i18next';
 import {TextInput, useWindowDimensions} from 'react-native';
-import {roundTo} from '../../../domain/numbers.js';
+import {addStep} from '../../../domain/numbers.js';
 import {makeStyles, sizes, useColors} from '../../assets/styles/index.js';
 import IconButton from '../common/IconButton.js';
 import {bindable} from './bindable.js';
@@ -42,7 +42,7 @@ function Stepper({
       tone="accent"
       label={t(`common.fields.${name}`, {label: input['aria-label']})}
       disabled={props.disabled || (value != null && atLimit)}
-      onPress={() => number.set(clamp(roundTo((value || 0) + by, 2), min, max))}
+      onPress={() => number.set(clamp(addStep(value || 0, by), min, max))}
       style={styles.step}
     />
   );
