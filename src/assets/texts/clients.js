@@ -8,6 +8,7 @@ export default {
   groups: {
     attention: 'Needs attention · {{count}}',
     active: 'On track · {{count}}',
+    paused: 'Paused · {{count}}',
     invited: 'Yet to join · {{count}}',
     archived: 'Archived · {{count}}',
   },

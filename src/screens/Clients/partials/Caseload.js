@@ -1,17 +1,20 @@
 import {mdiAccountSearchOutline} from '@mdi/js';
+import partition from 'lodash/partition.js';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {caseloadOf} from '../../../../domain/clients/caseload.js';
+import {dateIn} from '../../../../domain/dates.js';
 import {space} from '../../../assets/styles/index.js';
 import {EmptyState, List} from '../../../components/index.js';
-import {useOpenParams} from '../../../hooks/index.js';
+import {useNow, useOpenParams} from '../../../hooks/index.js';
 import ClientRow from './ClientRow.js';
 import Filters from './Filters.js';
 
 export default function Caseload({clients, search, onRefresh}) {
   const {t} = useTranslation();
   const openId = useOpenParams()?.clientId;
+  const now = useNow();
   const [filters, setFilters] = useState({});
   const caseload = useMemo(
     () => caseloadOf(clients, {...filters, search}),
@@ -19,9 +22,15 @@ export default function Caseload({clients, search, onRefresh}) {
   );
   // The chips answer a tap at once, and the rows follow.
   const {status, needingAttention, others} = useDeferredValue(caseload);
+  const [paused, unpaused] = partition(
+    others,
+    ({pause, tz}) =>
+      status === 'active' && pause && pause.from <= dateIn(now, tz),
+  );
   const sections = [
     {key: 'attention', data: needingAttention},
-    {key: status, data: others},
+    {key: status, data: unpaused},
+    {key: 'paused', data: paused},
   ]
     .filter(({data}) => data.length > 0)
     .map(({key, data}) => ({
