@@ -60,7 +60,19 @@ const factsOf = (clients, role = 'pro') =>
 const findCaseload = factsOf(`(
   select own.* from care_team,
     lateral (select * from clients where id = client_id limit 1) own
-  where pro_id = $1)`);
+  where pro_id = $1 and client_id between $3 and $4)`);
+
+// PostgreSQL takes most of a list's time, so two connections each read half of it.
+const ID_RANGES = [
+  [
+    '00000000-0000-0000-0000-000000000000',
+    '7fffffff-ffff-ffff-ffff-ffffffffffff',
+  ],
+  [
+    '80000000-0000-0000-0000-000000000000',
+    'ffffffff-ffff-ffff-ffff-ffffffffffff',
+  ],
+];
 
 const ONE = '(select * from clients where id = $3)';
 const findOneFor = {pro: factsOf(ONE), client: factsOf(ONE, 'client')};
@@ -103,8 +115,12 @@ async function summarise({db, clock}, find, user, ...values) {
   return rows.map((facts) => summaryOf(facts, now));
 }
 
-export const listClients = (services, pro) =>
-  summarise(services, findCaseload, pro);
+export async function listClients(services, pro) {
+  const halves = await Promise.all(
+    ID_RANGES.map((range) => summarise(services, findCaseload, pro, ...range)),
+  );
+  return halves.flat();
+}
 
 export const findSummary = async (services, user, clientId) =>
   (await summarise(services, findOneFor[user.role], user, clientId))[0];
