@@ -1,4 +1,5 @@
 module.exports = {
   // The preset adds the worklets plugin that reanimated needs.
   presets: ['babel-preset-expo'],
+  plugins: ['./scripts/babelInlineIcons.cjs'],
 };

@@ -22,8 +22,9 @@ export const runExpo = (command, args) =>
   run(
     process.execPath,
     [
-      // A larger young generation cuts Babel's garbage collection time.
+      // Both flags cut the CPU time of Babel's garbage collection.
       '--max-semi-space-size=128',
+      '--single-threaded-gc',
       path.join(getPackageDirectory('expo'), 'bin', command),
       ...args,
     ],

@@ -3,6 +3,7 @@ import {mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, before, test} from 'node:test';
+import {mdiAbacus, mdiClose} from '@mdi/js';
 import {buildBundle, PLATFORMS} from '../../scripts/phoneBundles.js';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
@@ -33,6 +34,12 @@ for (const platform of PLATFORMS) {
   test(`the ${platform} release bundle contains EXPO_PUBLIC_SERVER_URL`, async () => {
     const script = await readFile(bundles[platform].script, 'utf8');
     assert.ok(script.includes(SERVER_URL));
+  });
+
+  test(`the ${platform} release bundle contains only the icons in use`, async () => {
+    const script = await readFile(bundles[platform].script, 'utf8');
+    assert.ok(script.includes(mdiClose));
+    assert.ok(!script.includes(mdiAbacus));
   });
 
   test(`the ${platform} release bundle has no module from dev/, test/, bench/, server/ or web/`, async () => {
