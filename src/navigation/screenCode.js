@@ -36,9 +36,14 @@ export function usePreload({tabs, details}) {
   useEffect(() => {
     // A phone's bundle already holds them all.
     if (Platform.OS !== 'web' || !online) return undefined;
-    const waiting = sortBy([...tabs, ...details], (route) => !route.preload);
+    const waiting = sortBy(
+      [...tabs, ...details],
+      (route) => !route.preload,
+    ).flatMap(({screen, paneScreen}) =>
+      paneScreen ? [screen, paneScreen] : screen,
+    );
     async function preload() {
-      while (waiting.length > 0) await fetchScreen(waiting.shift().screen);
+      while (waiting.length > 0) await fetchScreen(waiting.shift());
     }
     // A failure ends the round. That screen says so itself if it is opened.
     const timer = setTimeout(

@@ -1,5 +1,5 @@
 import {createContext, useContext, useState} from 'react';
-import {RefreshControl} from 'react-native';
+import {Platform, RefreshControl} from 'react-native';
 import {sizes, space, useColors} from '../../assets/styles/index.js';
 import {useBottomInset, usePlacement} from '../../hooks/usePlacement.js';
 import {useWide} from '../../hooks/useWide.js';
@@ -38,6 +38,8 @@ export function usePageScroll({onRefresh, style}) {
 
   return {
     keyboardShouldPersistTaps: 'handled',
+    // A page without controls must be focusable to scroll by keyboard.
+    tabIndex: Platform.OS === 'web' ? 0 : undefined,
     contentContainerStyle: [
       page,
       {

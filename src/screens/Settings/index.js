@@ -1,7 +1,7 @@
 import {mdiLogout} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {Button, Column, Columns, Screen} from '../../components/index.js';
-import {useSignOut, useUser} from '../../hooks/index.js';
+import {useServices, useSignOut, useUser} from '../../hooks/index.js';
 import Preferences from './partials/Preferences.js';
 import Privacy from './partials/Privacy.js';
 import ProfileCard from './partials/ProfileCard.js';
@@ -12,9 +12,10 @@ export default function Settings() {
   const {t} = useTranslation();
   const user = useUser();
   const signOut = useSignOut();
+  const {catchUp} = useServices();
 
   return (
-    <Screen title={t('common.tabs.Settings')}>
+    <Screen title={t('common.tabs.Settings')} onRefresh={catchUp}>
       <ProfileCard user={user} />
       <Columns>
         <Column>
