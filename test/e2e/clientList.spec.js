@@ -4,6 +4,7 @@ import {selectMenuItem} from '../support/menuSteps.js';
 import {addProgramme, logOf} from '../support/records.js';
 import {MONDAY} from '../support/server.js';
 import {clickButton} from '../support/signInSteps.js';
+import {waitUntilStored} from '../support/browserStorage.js';
 
 const getRow = (page, name) => page.getByRole('button', {name});
 
@@ -82,6 +83,7 @@ test('the cached list stays visible under the retry bar', async ({
 }) => {
   const page = await open(pro, 'clients');
   await expect(getRow(page, 'Sam Rivera')).toBeVisible();
+  await waitUntilStored(page, 'saved/listClients');
 
   await page.route(`${server.url}/clients`, (route) => route.abort());
   await page.reload();

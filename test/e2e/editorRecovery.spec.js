@@ -11,7 +11,7 @@ import {
   seedKneeRehab,
 } from '../support/editorSteps.js';
 import {editOf} from '../support/records.js';
-import {listStoredKeys} from '../support/storedKeys.js';
+import {listStoredKeys} from '../support/browserStorage.js';
 
 const NETWORK_ERROR = 'Check your connection and try again.';
 

@@ -3,6 +3,7 @@ import {DESK, expect, PHONE, test} from '../support/browser.js';
 import {fixture, picture} from '../support/media.js';
 import {pagesOf} from '../support/pdf.js';
 import {addExercise, addProgramme} from '../support/records.js';
+import {waitUntilStored} from '../support/browserStorage.js';
 
 const button = (page, name) => page.getByRole('button', {name, exact: true});
 const field = (page, name) => page.getByRole('textbox', {name, exact: true});
@@ -148,6 +149,7 @@ test('unsaved work outlasts a reload and a lost connection, and leaving asks fir
   await field(page, 'Name').fill('Heel walk');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
+  await waitUntilStored(page, 'Heel walk');
   await page.reload();
   await expect(field(page, 'Name')).toHaveValue('Heel walk');
 

@@ -12,6 +12,7 @@ import {
   postNumberedMessages,
   sendMessage,
 } from '../support/threadSteps.js';
+import {waitUntilStored} from '../support/browserStorage.js';
 
 const button = (page, name) => page.getByRole('button', {name});
 const notSent = (page) => button(page, 'Not sent – tap to retry');
@@ -162,6 +163,7 @@ test('unsent messages, their photos and the draft outlast a restart, then go in 
   await expect(notSent(page)).toHaveCount(3);
   await getMessageInput(page).fill('Half a thought');
   await notSent(page).first().click();
+  await waitUntilStored(page, 'Half a thought');
 
   await page.context().setOffline(false);
   await page.reload();

@@ -1,6 +1,6 @@
 import {DESK, expect, test} from '../support/browser.js';
 import {addProgramme, logOf} from '../support/records.js';
-import {listStoredKeys} from '../support/storedKeys.js';
+import {listStoredKeys} from '../support/browserStorage.js';
 
 let pro;
 let client;

@@ -12,6 +12,7 @@ import {
   startWorkout,
   waitForLog,
 } from '../support/workoutSteps.js';
+import {waitUntilStored} from '../support/browserStorage.js';
 
 test('Case: an app killed after set 7 of 12 reopens at set 8 with the first 7 kept', async ({
   server,
@@ -62,6 +63,7 @@ test('a version published in mid-workout does not change the workout in progress
   const page = await open(client, 'today');
   await startWorkout(page);
   await getSetCheckbox(page, 1).click();
+  await waitUntilStored(page, 'draft/');
 
   await pro.put(`/programmes/${programme.id}`, editOf(programme, {sets: 5}));
   await page.reload();

@@ -4,7 +4,7 @@ import {DESK, expect, test} from '../support/browser.js';
 import {selectMenuItem} from '../support/menuSteps.js';
 import {pagesOf} from '../support/pdf.js';
 import {addProgramme, logOf} from '../support/records.js';
-import {listStoredKeys} from '../support/storedKeys.js';
+import {listStoredKeys} from '../support/browserStorage.js';
 
 const PAIN_BY_DATE = {'2027-02-08': 6, '2027-02-15': 4, '2027-03-01': 0};
 

@@ -11,9 +11,7 @@ import {
   proveAddress,
   signOut,
 } from '../support/signInSteps.js';
-
-const readBrowserStorage = async (page) =>
-  JSON.stringify(await page.context().storageState({indexedDB: true}));
+import {readBrowserStorage} from '../support/browserStorage.js';
 
 /** After this, sensitive changes require a confirmation code. */
 const expireRecentSignIn = ({clock}) =>

@@ -12,6 +12,7 @@ import {
   proveAddress,
   requestCode,
 } from '../support/signInSteps.js';
+import {waitUntilStored} from '../support/browserStorage.js';
 
 const EMPTY_TODAY = 'Your programme will appear here';
 const PASSKEY_OFFER = 'Sign in faster next time';
@@ -121,6 +122,7 @@ test('a pending sign-in survives a reload', async ({server, open}) => {
   const page = await open(null);
   await requestCode(page, email);
   await expect(page).toHaveURL(/welcome\/code/);
+  await waitUntilStored(page, email);
   await page.reload();
   await enterCode(page, server.inbox, email);
   await expect(page.getByText(PASSKEY_OFFER)).toBeVisible();

@@ -4,6 +4,7 @@ import {addTeam, addToCareTeam} from '../support/records.js';
 import {uniqueEmail} from '../support/server.js';
 import {signUpAsPro} from '../support/signInSteps.js';
 import {getMessageInput, sendMessage} from '../support/threadSteps.js';
+import {readBrowserStorage} from '../support/browserStorage.js';
 
 let maya;
 let jonas;
@@ -16,9 +17,6 @@ test.beforeEach(async ({server}) => {
 });
 
 const countItems = async (pro, url) => (await pro.get(url)).items.length;
-
-const readStorage = async (page) =>
-  JSON.stringify(await page.context().storageState({indexedDB: true}));
 
 test('a team is created, and an invited colleague joins it', async ({open}) => {
   const mayaPage = await open(maya, 'settings/team', {viewport: DESK});
@@ -85,11 +83,15 @@ test('removal clears the record from the open screen, the offline cache and draf
   await maya.post(`/${recordPath}/notes`, {text: 'Swelling is down.'});
   const page = await open(jonas, `${recordPath}/notes`, {viewport: DESK});
   await page.getByRole('textbox', {name: 'New note'}).fill('Swelling is back.');
-  await expect.poll(() => readStorage(page)).toContain('Swelling is down.');
+  await expect
+    .poll(() => readBrowserStorage(page))
+    .toContain('Swelling is down.');
 
   await maya.delete(`/${recordPath}/care-team/${jonas.id}`);
   await expect(page.getByText('This isn’t available to you')).toBeVisible();
-  await expect.poll(() => readStorage(page)).not.toMatch(/Sam Rivera|Swelling/);
+  await expect
+    .poll(() => readBrowserStorage(page))
+    .not.toMatch(/Sam Rivera|Swelling/);
 });
 
 test('a message queued before removal stays visible until it is removed', async ({

@@ -44,13 +44,22 @@ async function runStep(page, inbox, {value, codeSentTo, ...target}) {
   await (text ? control.fill(text) : control.click());
 }
 
+async function goOffline(page) {
+  // These pages block the service worker, which would serve the lazy chunks.
+  await page.route('**/app/assets/*', (route) => {
+    const {pathname} = new URL(route.request().url());
+    return route.fulfill({path: `dist${pathname}`});
+  });
+  await page.context().setOffline(true);
+}
+
 /** Brings `page` into one of SCREEN_STATES, whose resolved address is `url`. */
 export async function enterState(page, inbox, state, url) {
   await interceptApiRequests(page, state.network);
   await page.goto(url);
   for (const step of state.steps) await runStep(page, inbox, step);
   await waitUntilIdle(page, state);
-  if (state.network === 'offline') await page.context().setOffline(true);
+  if (state.network === 'offline') await goOffline(page);
 }
 
 export async function switchDisplay(page, state, displayName) {

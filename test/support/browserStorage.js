@@ -1,4 +1,5 @@
 /* global indexedDB */
+import {expect} from '@playwright/test';
 
 /**
  * Runs in the page, after the app has rendered and so has created its database.
@@ -15,3 +16,9 @@ export function listStoredKeys() {
     };
   });
 }
+
+export const readBrowserStorage = async (page) =>
+  JSON.stringify(await page.context().storageState({indexedDB: true}));
+
+export const waitUntilStored = (page, text) =>
+  expect.poll(() => readBrowserStorage(page)).toContain(text);
