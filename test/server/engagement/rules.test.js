@@ -48,7 +48,7 @@ const automatic = async (person = client) =>
     .reverse();
 const texts = async (person) => (await automatic(person)).map(({text}) => text);
 
-test('a reminder at 08:00 in Berlin goes at 07:00Z, then at 06:00Z after the clocks change', async () => {
+test('Case: a reminder at 08:00 in Berlin goes at 07:00Z, then at 06:00Z after the clocks change', async () => {
   const inBerlin = await server.addClient(pro, {tz: 'Europe/Berlin'});
   await addProgramme(pro, inBerlin, {weekdays: [6, 7]});
   await pro.post('/rules', REMINDER);
