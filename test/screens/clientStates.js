@@ -47,7 +47,7 @@ const states = {
 
   messages: {path: 'messages'},
   'messages-empty': {user: 'longNameClient', path: 'messages'},
-  thread: {user: 'ben', path: 'messages', steps: [{button: /Your care team/}]},
+  thread: {path: 'messages', steps: [{button: /Your care team/}]},
 
   settings: {path: 'settings'},
   'care-team': {path: 'settings/care-team'},

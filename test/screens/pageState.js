@@ -58,6 +58,8 @@ export async function enterState(page, inbox, state, url) {
   await interceptApiRequests(page, state.network);
   await page.goto(url);
   for (const step of state.steps) await runStep(page, inbox, step);
+  // Otherwise the last step's pointer leaves a hover highlight.
+  await page.mouse.move(0, 0);
   await waitUntilIdle(page, state);
   if (state.network === 'offline') await goOffline(page);
 }
