@@ -78,11 +78,11 @@ export async function previewRule(services, pro, {id, ...fields}) {
   );
   const upcoming = upcomingOf(rule, pairs, now);
   const nextRunAt = runAfter(now);
-  const isDuplicate = (other) =>
-    other.id !== rule.id && settingOf(other) === settingOf(rule);
+  const isOlderDuplicate = (other) =>
+    other.position < rule.position && settingOf(other) === settingOf(rule);
   return {
     reachedCount: pairs.length,
-    hasDuplicate: pairs.some(({rules}) => rules.some(isDuplicate)),
+    hasDuplicate: pairs.some(({rules}) => rules.some(isOlderDuplicate)),
     nextRunAt,
     nextRunCount: upcoming.filter(({at}) => at === nextRunAt).length,
     upcomingCount: upcoming.length,
