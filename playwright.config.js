@@ -4,7 +4,7 @@ import {launchOptions} from './test/support/chromium.js';
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: 3,
   timeout: 120_000,
   expect: {timeout: 15_000},
   reporter: 'list',

@@ -35,7 +35,11 @@ export const runExpo = (command, args) =>
   );
 
 /** Bundles and compiles the app as a native release build would, with no SDK. */
-export async function buildBundle(platform, outputDirectory) {
+export async function buildBundle(
+  platform,
+  outputDirectory,
+  {optimize = true} = {},
+) {
   const [script, sourceMap, bytecode] = ['js', 'js.map', 'hbc'].map(
     (extension) => path.resolve(outputDirectory, `main.${extension}`),
   );
@@ -58,7 +62,7 @@ export async function buildBundle(platform, outputDirectory) {
       'hermesc',
       HERMESC[process.platform],
     ),
-    ['-O', '-w', '-emit-binary', '-out', bytecode, script],
+    [optimize ? '-O' : '-O0', '-w', '-emit-binary', '-out', bytecode, script],
   );
   return {script, sourceMap, bytecode};
 }

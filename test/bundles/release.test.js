@@ -19,6 +19,8 @@ before(() =>
       bundles[platform] = await buildBundle(
         platform,
         path.join(outputDirectory, platform),
+        // Hermes accepts the same source either way, and is six times as fast.
+        {optimize: false},
       );
     }),
   ),

@@ -12,7 +12,7 @@ export const DISPLAYS = {
 };
 
 /** Waits until no skeleton shows and the markup has stopped changing. */
-export async function waitUntilIdle(page, {network}) {
+async function waitUntilIdle(page, {network} = {}) {
   let previousMarkup;
   await expect(async () => {
     const markup = await page.locator('body').innerHTML();
@@ -62,6 +62,17 @@ export async function enterState(page, inbox, state, url) {
   await page.mouse.move(0, 0);
   await waitUntilIdle(page, state);
   if (state.network === 'offline') await goOffline(page);
+}
+
+/** Opens `path`, which is relative to /app, in the running app. */
+export async function navigateWithoutReload(page, path) {
+  const pathname = `/app/${path}`;
+  await page.evaluate((url) => {
+    globalThis.history.pushState(null, '', url);
+    globalThis.dispatchEvent(new Event('popstate'));
+  }, pathname);
+  await waitUntilIdle(page);
+  await expect(page).toHaveURL((url) => url.pathname === pathname);
 }
 
 export async function switchDisplay(page, state, displayName) {

@@ -22,5 +22,7 @@ export const SCREEN_STATES = [guestStates, proStates, clientStates].flatMap(
     })),
 );
 
+export const isPathOnly = ({steps, network}) => steps.length === 0 && !network;
+
 export const resolvePath = (path, pathParams) =>
   path.replace(/:(\w+)/g, (match, name) => pathParams[name]);
