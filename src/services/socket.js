@@ -30,7 +30,11 @@ export function createSocket({
   let checkTimer;
   let pongTimer = null;
 
-  const write = (frame) => webSocket.send(JSON.stringify(frame));
+  // A closing socket can't send, and its close event then rejects the open requests.
+  function write(frame) {
+    if (webSocket.readyState === webSocket.OPEN)
+      webSocket.send(JSON.stringify(frame));
+  }
 
   function scheduleCheck(delayMs) {
     clearTimeout(checkTimer);
