@@ -1,4 +1,5 @@
 import {expect, test} from '../support/browser.js';
+import {listStoredKeys} from '../support/browserStorage.js';
 import {fixture, upload, uploadPhoto} from '../support/media.js';
 import {
   addClientWithProgramme,
@@ -17,6 +18,9 @@ const WITH_SERVICE_WORKER = {serviceWorkers: 'allow'};
 async function goOffline(page) {
   await expect(getButton(page, /Knee strength/)).toBeVisible();
   await waitForServiceWorker(page);
+  await expect
+    .poll(() => page.evaluate(listStoredKeys))
+    .toContainEqual(expect.stringMatching('^saved/getPlan'));
   await page.context().setOffline(true);
 }
 
@@ -47,6 +51,10 @@ test('Acceptance 4: a workout logged offline stays pending across a reload, then
   await startWorkout(page);
   await finishWorkout(page);
   await expect(getButton(page, /Knee strength.*Pending/)).toBeVisible();
+  await expect(page).toHaveURL('today');
+  await expect
+    .poll(() => page.evaluate(listStoredKeys))
+    .not.toContainEqual(expect.stringMatching('^draft/'));
   await page.reload();
   await expect(getButton(page, /Knee strength.*Pending/)).toBeVisible();
   await openTab(page, 'Programme');
